@@ -1,0 +1,12 @@
+const POLL_INTERVAL_MS = 50;
+
+/** Polls `getValue` until it returns a truthy value, and returns that value. */
+export async function waitUntil(getValue, timeoutMs = 45_000) {
+  const deadline = Date.now() + timeoutMs;
+  while (Date.now() < deadline) {
+    const value = await getValue();
+    if (value) return value;
+    await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+  }
+  throw new Error(`condition was not met within timeoutMs=${timeoutMs}: ${getValue}`);
+}

@@ -1,0 +1,5 @@
+import { getAuth } from 'firebase-admin/auth';
+
+export function createAuthContext(context) {
+  return { ...context, auth: getAuth() };
+}

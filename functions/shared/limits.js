@@ -1,0 +1,30 @@
+/** Text lengths are in Unicode code points, after trimming and NFC normalization. */
+export const LIMITS = {
+  handleMin: 3,
+  handleMax: 20,
+  displayName: 40,
+  bio: 300,
+  featuredArtists: 5,
+  itemTitle: 120,
+  alternateTitles: 5,
+  creators: 5,
+  addressText: 200,
+  url: 1000,
+  timeZone: 64,
+  yearMin: -9999,
+  yearMax: 9999,
+  postNote: 1000,
+  requestTopic: 80,
+  recipients: 20,
+  commentText: 1000,
+  listTitle: 80,
+  listDescription: 500,
+  listEntries: 500,
+  listEntryNote: 500,
+  messageText: 2000,
+  reportDetails: 500,
+  itemEditHours: 24,
+  writesPerHour: 600,
+};
+
+export const PAGE_SIZE = 20;

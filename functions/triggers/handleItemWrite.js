@@ -1,0 +1,12 @@
+import { indexItem } from '../catalog/indexItem.js';
+import { propagateItemRename } from '../catalog/propagateItemRename.js';
+import { combineHandlers } from '../runtime/events.js';
+import { countWrite } from '../safety/countWrite.js';
+import { reindexSavesOfItem } from '../saves/reindexSavesOfItem.js';
+
+export const handleItemWrite = combineHandlers(
+  indexItem,
+  propagateItemRename,
+  countWrite,
+  reindexSavesOfItem,
+);
