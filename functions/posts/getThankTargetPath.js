@@ -1,0 +1,3 @@
+export function getThankTargetPath({ targetType, targetId }) {
+  return `${targetType === 'post' ? 'posts' : 'comments'}/${targetId}`;
+}
