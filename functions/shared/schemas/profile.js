@@ -1,0 +1,21 @@
+import * as z from 'zod';
+
+import { createTextSchema } from '../fields.js';
+import { LIMITS } from '../limits.js';
+
+export const handleSchema = z
+  .string()
+  .normalize('NFKC')
+  .trim()
+  .toLowerCase()
+  .overwrite((handle) => handle.replace(/^@/, ''))
+  .regex(/^[a-z0-9_]*$/, 'Use only a–z, 0–9 and _.')
+  .min(LIMITS.handleMin, `Use at least ${LIMITS.handleMin} characters.`)
+  .max(LIMITS.handleMax, `Use ${LIMITS.handleMax} characters or fewer.`);
+
+export const displayNameSchema = createTextSchema(LIMITS.displayName, 'Enter your name.');
+
+export const profileSetupSchema = z.object({
+  handle: handleSchema,
+  displayName: displayNameSchema,
+});

@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import TabBar from '../components/frame/TabBar';
+import ExploreScreen from '../screens/explore/ExploreScreen';
+import FeedScreen from '../screens/feed/FeedScreen';
+import MessagesScreen from '../screens/messages/MessagesScreen';
+import NotificationsScreen from '../screens/notifications/NotificationsScreen';
+
+const Tabs = createBottomTabNavigator();
+const renderTabBar = (props) => <TabBar {...props} />;
+
+export default function TabNavigator() {
+  return (
+    <Tabs.Navigator tabBar={renderTabBar} screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Feed" component={FeedScreen} options={{ tabBarIconName: 'home' }} />
+      <Tabs.Screen
+        name="Explore"
+        component={ExploreScreen}
+        options={{ tabBarIconName: 'search' }}
+      />
+      <Tabs.Screen
+        name="Notifications"
+        component={NotificationsScreen}
+        options={{ tabBarIconName: 'notifications' }}
+      />
+      <Tabs.Screen
+        name="Messages"
+        component={MessagesScreen}
+        options={{ tabBarIconName: 'chatbubbles' }}
+      />
+    </Tabs.Navigator>
+  );
+}

@@ -1,0 +1,9 @@
+import CodeScreen from '../../screens/signIn/CodeScreen';
+import SignInScreen from '../../screens/signIn/SignInScreen';
+import WelcomeScreen from '../../screens/signIn/WelcomeScreen';
+
+export const VISITOR_ROUTES = [
+  { name: 'Welcome', component: WelcomeScreen },
+  { name: 'SignIn', component: SignInScreen },
+  { name: 'Code', component: CodeScreen },
+];

@@ -1,0 +1,99 @@
+import { listenToAccount, listenToBlocks } from '../services/account';
+import { endSession } from '../services/auth';
+import { listenToUser } from '../services/profiles';
+import { TimeoutError } from '../utils/errors';
+import { createAccountStore } from './account';
+import { createCache } from './cache';
+import { createConnectivityStore } from './connectivity';
+import { createEntityStore } from './entities';
+import { createEntityLoader } from './entityLoader';
+import { createOptimisticWriter } from './optimisticWrites';
+import { createQueryClient } from './queryClient';
+
+function listenToMember({ backend, account, entities, cache }) {
+  const handleError = (error) => account.setState({ error });
+  const handleUser = (user) => {
+    if (user) entities.mergeEntities({ users: [user] });
+    account.setState({ isProfileMissing: user === null });
+  };
+  cache.setList({
+    key: 'profile',
+    rows: [],
+    entityIds: [['users', backend.userId]],
+    isPinned: true,
+  });
+  return [
+    listenToUser(backend, backend.userId, handleUser, handleError),
+    listenToAccount(backend, (value) => account.setState({ account: value }), handleError),
+    listenToBlocks(backend, (blocks) => account.setState({ blocks }), handleError),
+  ];
+}
+
+/** Extends the app runtime with one member's state. Nothing in it is shared with the next member. */
+export function createMemberRuntime(appRuntime, userId) {
+  const { fileStorage, networkState } = appRuntime.adapters;
+  const backend = {
+    ...appRuntime.backend,
+    userId,
+    onConnectionError: (error) =>
+      connectivity.checkConnection({ shouldRestartStreams: error instanceof TimeoutError }),
+  };
+  const queryClient = createQueryClient();
+  const entities = createEntityStore();
+  const account = createAccountStore(fileStorage, userId);
+  const cache = createCache({
+    fileStorage,
+    userId,
+    entities,
+    writeDelayMs: backend.timeouts.cacheWrite,
+  });
+  const connectivity = createConnectivityStore({
+    backend,
+    networkState,
+    onReconnect: () => queryClient.invalidateQueries({ refetchType: 'none' }),
+  });
+  let stopFunctions = [];
+
+  function start() {
+    stopFunctions = [
+      ...listenToMember({ backend, account, entities, cache }),
+      connectivity.start(),
+      cache.start(),
+    ];
+  }
+
+  function stop() {
+    stopFunctions.splice(0).forEach((stopFunction) => stopFunction());
+  }
+
+  function restart() {
+    stop();
+    account.setState({ error: null });
+    start();
+  }
+
+  /** Ends the session and erases what this phone holds for the member. */
+  async function signOut() {
+    await endSession(backend);
+    stop();
+    cache.erase();
+    account.persist.clearStorage();
+  }
+
+  return {
+    ...appRuntime,
+    userId,
+    backend,
+    queryClient,
+    entities,
+    account,
+    cache,
+    connectivity,
+    loadEntity: createEntityLoader(backend, entities),
+    writeOptimistically: createOptimisticWriter(entities),
+    start,
+    stop,
+    restart,
+    signOut,
+  };
+}

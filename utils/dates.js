@@ -1,0 +1,32 @@
+import { TZDate } from '@date-fns/tz';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { format } from 'date-fns/format';
+import { isSameYear } from 'date-fns/isSameYear';
+
+const MINUTES_PER_HOUR = 60;
+const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+/** Formats the age of a post or message: "now", "12 min", "3 h", "2 d", then the date. */
+export function formatAge(time, now = Date.now()) {
+  const minutes = differenceInMinutes(now, time);
+  if (minutes < 1) return 'now';
+  if (minutes < MINUTES_PER_HOUR) return `${minutes} min`;
+  if (minutes < MINUTES_PER_DAY) return `${Math.floor(minutes / MINUTES_PER_HOUR)} h`;
+  if (minutes < 7 * MINUTES_PER_DAY) return `${Math.floor(minutes / MINUTES_PER_DAY)} d`;
+  return format(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy');
+}
+
+export function formatClockTime(time) {
+  return format(time, 'HH:mm');
+}
+
+/** Formats an instant as the clock at the venue shows it, wherever the viewer is. */
+export function formatVenueTime(time, timeZone, pattern) {
+  const venueTime = new TZDate(time, timeZone);
+  // Rules cannot check a zone name, and a phone may not know a new one.
+  return format(Number.isNaN(venueTime.getTime()) ? new TZDate(time, 'UTC') : venueTime, pattern);
+}
+
+export function formatYear(year) {
+  return year < 0 ? `${-year} BCE` : String(year);
+}

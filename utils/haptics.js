@@ -1,0 +1,5 @@
+import { ImpactFeedbackStyle, impactAsync } from 'expo-haptics';
+
+export function playLightHaptic() {
+  impactAsync(ImpactFeedbackStyle.Light);
+}
