@@ -9,7 +9,7 @@ import {
   query,
 } from 'firebase/firestore';
 
-import { isConnectionError } from '../utils/errors';
+import { getErrorCode } from '../utils/errors';
 import { rejectAfterTimeout } from './requests';
 
 /** An aggregation is a request of its own, so it answers even while the streams are backing off. */
@@ -19,7 +19,8 @@ export async function probeServer({ firestore, userId, timeouts }) {
     await rejectAfterTimeout(getCountFromServer(probeQuery), timeouts.probe);
     return true;
   } catch (error) {
-    return !isConnectionError(error);
+    // Only a refusal proves that the server answered; a gateway's error page does not.
+    return ['permission-denied', 'unauthenticated'].includes(getErrorCode(error));
   }
 }
 
@@ -29,12 +30,13 @@ export async function restartStreams({ firestore }) {
   await enableNetwork(firestore);
 }
 
-/** Firestore marks a snapshot as cached when its stream has failed. */
-export function listenToStreamLoss({ firestore, userId }, onLoss) {
+/** Calls `onChange(isLost)`. Firestore marks a snapshot as cached when its stream has failed. */
+export function listenToStreamState({ firestore, userId }, onChange) {
   return onSnapshot(
     doc(firestore, 'accounts', userId),
     { includeMetadataChanges: true },
-    (snapshot) => snapshot.metadata.fromCache && onLoss(),
-    onLoss,
+    (snapshot) => onChange(snapshot.metadata.fromCache),
+    // A listener fails only when the server refuses it, which is an answer.
+    () => onChange(false),
   );
 }

@@ -18,6 +18,8 @@ const schema = z.object({
   ),
 });
 
+const hasRows = (list) => list.rows.length > 0;
+
 export function getEntityIds(source) {
   return ENTITY_KINDS.flatMap((kind) => (source[kind] ?? []).map(({ id }) => [kind, id]));
 }
@@ -41,7 +43,7 @@ export function createCache({ fileStorage, userId, entities, writeDelayMs }) {
     const listEntities = {};
     for (const [kind, id] of entityIds) {
       const entity = entities.getEntity(kind, id);
-      if (entity) (listEntities[kind] ??= []).push(entity);
+      if (entity && !listEntities[kind]?.includes(entity)) (listEntities[kind] ??= []).push(entity);
     }
     return { ...list, entities: listEntities };
   }
@@ -51,7 +53,9 @@ export function createCache({ fileStorage, userId, entities, writeDelayMs }) {
     clearTimeout(writeTimer);
     writeTimer = null;
     let remainingLength = MAX_JSON_LENGTH;
-    const fittingLists = lists.map(attachEntities).filter((list) => {
+    // Lists without rows come first: they are small, and hold what start-up cannot do without.
+    const orderedLists = [...lists].sort((first, second) => hasRows(first) - hasRows(second));
+    const fittingLists = orderedLists.map(attachEntities).filter((list) => {
       const { length } = JSON.stringify(list);
       if (length > remainingLength) return false;
       remainingLength -= length;
@@ -84,6 +88,6 @@ export function createCache({ fileStorage, userId, entities, writeDelayMs }) {
       };
     },
 
-    erase: () => file.persist.clearStorage(),
+    erase: file.erase,
   };
 }

@@ -1,53 +1,71 @@
 import { createStore } from 'zustand/vanilla';
 
-import { listenToStreamLoss, probeServer, restartStreams } from '../services/connection';
+import { listenToStreamState, probeServer, restartStreams } from '../services/connection';
 
 /**
  * The app is offline when the phone has no network or a probe of the server fails. A failed
- * request only prompts a probe, and probes repeat until the server answers.
+ * request only prompts a probe, and probes repeat until the server answers and the streams are up.
  */
 export function createConnectivityStore({ backend, networkState, onReconnect }) {
   const store = createStore(() => ({ isOffline: false }));
   const backoff = backend.timeouts.reconnectBackoff;
   let isStarted = false;
   let hasNetwork = true;
-  let isProbing = false;
-  let failedProbeCount = 0;
+  let isStreamLost = false;
+  let needsStreamRestart = false;
+  let runningProbe = null;
+  let retryCount = 0;
   let retryTimer;
 
-  async function checkConnection({ shouldRestartStreams = false } = {}) {
-    if (!isStarted || !hasNetwork || isProbing) return;
-    clearTimeout(retryTimer);
-    isProbing = true;
+  async function probeAndRestartStreams() {
     const isReachable = await probeServer(backend);
-    if (isStarted && isReachable && (shouldRestartStreams || store.getState().isOffline)) {
+    if (isStarted && isReachable && (needsStreamRestart || store.getState().isOffline)) {
+      needsStreamRestart = false;
       await restartStreams(backend);
     }
-    isProbing = false;
-    if (!isStarted || !hasNetwork) return;
+    return isReachable;
+  }
 
-    if (isReachable) {
-      failedProbeCount = 0;
-      if (store.getState().isOffline) onReconnect();
-    } else {
-      retryTimer = setTimeout(checkConnection, backoff[failedProbeCount] ?? backoff.at(-1));
-      failedProbeCount += 1;
+  function handleProbeResult(isReachable) {
+    runningProbe = null;
+    if (!isStarted || !hasNetwork) return;
+    // A lost stream reports nothing more, so only a probe can notice that the server has gone too.
+    if (!isReachable || isStreamLost) {
+      retryTimer = setTimeout(checkConnection, backoff[retryCount] ?? backoff.at(-1));
+      retryCount += 1;
     }
+    if (isReachable && store.getState().isOffline) onReconnect();
     store.setState({ isOffline: !isReachable });
+  }
+
+  /** Resolves once `isOffline` is current. Concurrent calls share one probe. */
+  async function checkConnection({ shouldRestartStreams = false } = {}) {
+    if (!isStarted || !hasNetwork) return;
+    clearTimeout(retryTimer);
+    needsStreamRestart ||= shouldRestartStreams;
+    runningProbe ??= probeAndRestartStreams().then(handleProbeResult);
+    await runningProbe;
   }
 
   function handleNetworkChange(isConnected) {
     hasNetwork = isConnected;
-    failedProbeCount = 0;
+    retryCount = 0;
     if (!isConnected) store.setState({ isOffline: true });
     else if (store.getState().isOffline) checkConnection();
+  }
+
+  function handleStreamState(isLost) {
+    isStreamLost = isLost;
+    if (!isLost) retryCount = 0;
+    if (isLost || store.getState().isOffline) checkConnection();
+    else clearTimeout(retryTimer);
   }
 
   function start() {
     isStarted = true;
     const unsubscribers = [
       networkState.subscribe(handleNetworkChange),
-      listenToStreamLoss(backend, () => checkConnection()),
+      listenToStreamState(backend, handleStreamState),
     ];
     return function stop() {
       isStarted = false;

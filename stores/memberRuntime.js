@@ -7,8 +7,12 @@ import { createCache } from './cache';
 import { createConnectivityStore } from './connectivity';
 import { createEntityStore } from './entities';
 import { createEntityLoader } from './entityLoader';
+import { startMessageCache } from './messageCache';
 import { createOptimisticWriter } from './optimisticWrites';
+import { createOutbox } from './outbox';
+import { startOutboxSender } from './outboxSender';
 import { createQueryClient } from './queryClient';
+import { createReadMarkerStore } from './readMarkers';
 
 function listenToMember({ backend, account, entities, cache }) {
   const handleError = (error) => account.setState({ error });
@@ -31,7 +35,7 @@ function listenToMember({ backend, account, entities, cache }) {
 
 /** Extends the app runtime with one member's state. Nothing in it is shared with the next member. */
 export function createMemberRuntime(appRuntime, userId) {
-  const { fileStorage, networkState } = appRuntime.adapters;
+  const { fileStorage, networkState, randomUUID } = appRuntime.adapters;
   const backend = {
     ...appRuntime.backend,
     userId,
@@ -52,6 +56,9 @@ export function createMemberRuntime(appRuntime, userId) {
     networkState,
     onReconnect: () => queryClient.invalidateQueries({ refetchType: 'none' }),
   });
+  const loadEntity = createEntityLoader(backend, entities);
+  const outbox = createOutbox({ fileStorage, userId, randomUUID });
+  const readMarkers = createReadMarkerStore(fileStorage, userId);
   let stopFunctions = [];
 
   function start() {
@@ -59,6 +66,8 @@ export function createMemberRuntime(appRuntime, userId) {
       ...listenToMember({ backend, account, entities, cache }),
       connectivity.start(),
       cache.start(),
+      startMessageCache({ backend, cache, entities, loadEntity, outbox }),
+      startOutboxSender({ backend, outbox, connectivity, session: appRuntime.session }),
     ];
   }
 
@@ -76,8 +85,7 @@ export function createMemberRuntime(appRuntime, userId) {
   async function signOut() {
     await endSession(backend);
     stop();
-    cache.erase();
-    account.persist.clearStorage();
+    [cache, account, outbox, readMarkers].forEach((store) => store.erase());
   }
 
   return {
@@ -89,7 +97,9 @@ export function createMemberRuntime(appRuntime, userId) {
     account,
     cache,
     connectivity,
-    loadEntity: createEntityLoader(backend, entities),
+    outbox,
+    readMarkers,
+    loadEntity,
     writeOptimistically: createOptimisticWriter(entities),
     start,
     stop,
