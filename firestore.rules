@@ -414,9 +414,12 @@ service cloud.firestore {
 
       allow get: if ownsPair(pairId);
       allow list: if isCaller(resource.data.userId) && hasLimit();
-      allow create: if isPairCreatedByCaller(pairId, 'userId', 'itemId') && canWrite()
+      // Undo restores a save with its original createdAt, which orders only its owner's Saved.
+      allow create: if isCaller(request.resource.data.userId) && canWrite()
         && hasExactFields(['userId', 'itemId', 'saveStatus', 'createdAt'])
-        && hasValidSaveStatus() && isExistingId('items', request.resource.data.itemId);
+        && request.resource.data.createdAt <= request.time
+        && hasValidSaveStatus() && isExistingId('items', request.resource.data.itemId)
+        && pairId == request.auth.uid + '_' + request.resource.data.itemId;
       allow update: if ownsPair(pairId) && canWrite()
         && changesOnly(['saveStatus']) && hasValidSaveStatus();
       allow delete: if ownsPair(pairId) && canWrite();

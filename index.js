@@ -3,6 +3,8 @@ import Constants from 'expo-constants';
 
 import { startCrashReporter } from './adapters/crashReporter';
 import { createAuthPersistence, createDeviceAdapters } from './adapters/deviceAdapters';
+import { createHttpMediaStore } from './adapters/httpMediaStore';
+import { readFileBytes } from './adapters/readFileBytes';
 import App from './App';
 import { createFirebase } from './services/firebase';
 import { readSettings } from './utils/settings';
@@ -12,11 +14,13 @@ const { firebaseOptions, functionsUrl, supportEmail, sentryDsn } = readSettings(
 );
 const crashReporter = startCrashReporter(sentryDsn);
 const firebase = createFirebase({ options: firebaseOptions, persistence: createAuthPersistence() });
-const adapters = { ...createDeviceAdapters(), crashReporter };
-const config = {
-  functionsUrl,
-  supportEmail,
-  imageUrlPrefix: `${functionsUrl}/handleMediaRequest/`,
-};
+const imageUrlPrefix = `${functionsUrl}/handleMediaRequest/`;
+const mediaStore = createHttpMediaStore({
+  auth: firebase.auth,
+  imageUrlPrefix,
+  readBytes: readFileBytes,
+});
+const adapters = { ...createDeviceAdapters(), crashReporter, mediaStore };
+const config = { functionsUrl, imageUrlPrefix, supportEmail };
 
 registerRootComponent(() => <App firebase={firebase} adapters={adapters} config={config} />);

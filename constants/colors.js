@@ -11,6 +11,7 @@ const SHARED_COLORS = {
   scrim: 'rgba(15, 11, 38, 0.6)',
   welcomeTop: '#6C4DF4',
   welcomeBottom: '#2E1B8C',
+  coverShadow: '2px 0px 5px rgba(15, 11, 38, 0.35)',
   raisedShadow: '0px 8px 22px rgba(15, 11, 38, 0.3)',
 };
 

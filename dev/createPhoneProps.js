@@ -2,6 +2,7 @@ import Constants from 'expo-constants';
 
 import { createAuthPersistence, createDeviceAdapters } from '../adapters/deviceAdapters';
 import { connectToEmulators } from './emulators/connectToEmulators';
+import { createFakeMediaStore } from './media/fakeMediaStore';
 
 export function createPhoneProps(profile) {
   // The emulators run on the computer that serves the bundle.
@@ -10,5 +11,11 @@ export function createPhoneProps(profile) {
     host,
     persistence: createAuthPersistence(),
   });
-  return { firebase, config, adapters: createDeviceAdapters() };
+  const adapters = createDeviceAdapters();
+  const mediaStore = createFakeMediaStore({ auth: firebase.auth, randomUUID: adapters.randomUUID });
+  return {
+    firebase,
+    config: { ...config, imageUrlPrefix: mediaStore.imageUrlPrefix },
+    adapters: { ...adapters, mediaStore },
+  };
 }

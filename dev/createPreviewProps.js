@@ -1,7 +1,11 @@
+import { randomUUID } from 'expo-crypto';
 import { browserLocalPersistence } from 'firebase/auth';
 
-import { createDeviceAdapters } from '../adapters/deviceAdapters';
+import { createHttpMediaStore } from '../adapters/httpMediaStore';
+import { createImagePicker } from '../adapters/imagePicker';
+import { browserDocumentPicker, browserSharing } from './browser/fileAdapters';
 import { connectToEmulators } from './emulators/connectToEmulators';
+import { fetchBytes } from './media/fetchBytes';
 
 // NetInfo misses the browser's online and offline events where `navigator.connection` exists.
 const networkState = {
@@ -20,9 +24,19 @@ export function createPreviewProps(profile) {
     host: window.location.hostname,
     persistence: browserLocalPersistence,
   });
-  return {
-    firebase,
-    config,
-    adapters: { ...createDeviceAdapters(), fileStorage: window.localStorage, networkState },
+  const { imageUrlPrefix } = config;
+  const adapters = {
+    documentPicker: browserDocumentPicker,
+    fileStorage: window.localStorage,
+    imagePicker: createImagePicker(fetchBytes),
+    mediaStore: createHttpMediaStore({
+      auth: firebase.auth,
+      imageUrlPrefix,
+      readBytes: fetchBytes,
+    }),
+    networkState,
+    randomUUID,
+    sharing: browserSharing,
   };
+  return { firebase, config, adapters };
 }

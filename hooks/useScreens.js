@@ -39,10 +39,13 @@ export function useScreenResult() {
     [screenResults, resultId],
   );
 
-  function finish(result) {
-    navigation.goBack();
-    screenResults.get(resultId)?.(result);
-  }
+  const finish = useCallback(
+    (result) => {
+      navigation.goBack();
+      screenResults.get(resultId)?.(result);
+    },
+    [navigation, screenResults, resultId],
+  );
 
   return { isAwaited: resultId !== undefined, finish };
 }

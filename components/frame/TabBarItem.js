@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS, TOUCH_TARGET } from '../../constants/layout';
 import { useStyles } from '../../hooks/useTheme';
@@ -7,9 +7,11 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 
 const MAX_BADGE_COUNT = 9;
+const NARROW_SCREEN_WIDTH = 360;
 
 export default function TabBarItem({ title, icon, badgeCount = 0, isSelected, onPress }) {
   const styles = useStyles(createStyles);
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   const color = isSelected ? 'link' : 'textSecondary';
   const badge = badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(badgeCount);
   return (
@@ -30,7 +32,11 @@ export default function TabBarItem({ title, icon, badgeCount = 0, isSelected, on
           </View>
         )}
       </View>
-      <Text color={color} allowFontScaling={false} style={styles.title}>
+      <Text
+        color={color}
+        allowFontScaling={false}
+        style={[styles.title, isNarrow && styles.narrowTitle]}
+      >
         {title}
       </Text>
     </Touchable>
@@ -48,6 +54,7 @@ const createStyles = (palette) =>
       paddingTop: 4,
     },
     title: { fontSize: 11, lineHeight: 14, fontWeight: '600', letterSpacing: -0.1 },
+    narrowTitle: { fontSize: 10, letterSpacing: -0.2 },
     badge: {
       position: 'absolute',
       top: -6,

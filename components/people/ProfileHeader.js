@@ -5,7 +5,7 @@ import { useItem } from '../../hooks/useEntities';
 import { useOpenScreen } from '../../hooks/useScreens';
 import { useStyles } from '../../hooks/useTheme';
 import { formatCount } from '../../utils/text';
-import Chip from '../Chip';
+import Tag from '../Tag';
 import Text from '../Text';
 import Touchable from '../Touchable';
 import Avatar from './Avatar';
@@ -27,16 +27,18 @@ function FollowCount({ userId, relation, count, noun }) {
 }
 
 function ArtistChip({ artistId }) {
+  const styles = useStyles(createStyles);
   const artist = useItem(artistId);
   const openScreen = useOpenScreen();
   if (!artist) return null;
   return (
-    <Chip
-      variant="tinted"
-      icon="sparkles-outline"
-      title={artist.title}
+    <Touchable
+      label={artist.title}
+      style={styles.artist}
       onPress={() => openScreen('Item', { itemId: artistId })}
-    />
+    >
+      <Tag icon="sparkles-outline" title={artist.title} />
+    </Touchable>
   );
 }
 
@@ -92,7 +94,9 @@ const createStyles = (palette) =>
     name: { textAlign: 'left' },
     counts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.lg, marginTop: -6 },
     count: { minHeight: TOUCH_TARGET, justifyContent: 'center' },
+    artist: { minHeight: TOUCH_TARGET, maxWidth: '100%', justifyContent: 'center' },
     artists: {
+      marginVertical: -SPACING.sm,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignItems: 'center',

@@ -7,7 +7,9 @@ import Avatar from './Avatar';
 
 /** Avatar, name, and a second line of the handle followed by `detail`. */
 export default function UserSummary({ user, detail, avatarSize }) {
-  const secondLine = [user.handle && `@${user.handle}`, detail].filter(Boolean).join(' · ');
+  // No-break spaces make the line wrap after the handle, never inside "12 min".
+  const unbrokenDetail = detail?.replace(/(\d) /g, '$1\u00A0');
+  const secondLine = [user.handle && `@${user.handle}`, unbrokenDetail].filter(Boolean).join(' · ');
   return (
     <View style={styles.row}>
       <Avatar user={user} size={avatarSize} />

@@ -2,11 +2,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '../../constants/layout';
 import { CHROME_FONT_SCALE } from '../../constants/typography';
+import { CODE_LENGTH } from '../../functions/shared/schemas/signInRequests';
 import { useStyles } from '../../hooks/useTheme';
 import TextInput from '../forms/TextInput';
 import Text from '../Text';
-
-export const CODE_LENGTH = 6;
 
 function extractCode(text) {
   return text.normalize('NFKC').replace(/\D/g, '').slice(0, CODE_LENGTH);

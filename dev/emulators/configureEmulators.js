@@ -46,5 +46,14 @@ export function configureEmulators({ projectId, host, ports }) {
   };
   const configPath = `firebase.${projectId}.json`;
   writeFileSync(configPath, JSON.stringify({ ...firebaseConfig, emulators }));
-  return ['--config', configPath, '--project', projectId, '--only', 'auth,firestore,functions'];
+  return [
+    '--log-verbosity',
+    'QUIET',
+    '--config',
+    configPath,
+    '--project',
+    projectId,
+    '--only',
+    'auth,firestore,functions',
+  ];
 }

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import Button from '../../components/Button';
+import LegalLinks from '../../components/legal/LegalLinks';
 import CoverFan from '../../components/signIn/CoverFan';
 import Text from '../../components/Text';
 import { SPACING } from '../../constants/layout';
@@ -47,6 +48,7 @@ export default function WelcomeScreen({ navigation }) {
             size="large"
             onPress={() => navigation.navigate('SignIn', { method: 'phone' })}
           />
+          <LegalLinks />
         </View>
       </ScrollView>
     </LinearGradient>

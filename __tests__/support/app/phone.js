@@ -4,11 +4,14 @@ import { render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 
+import { createHttpMediaStore } from '../../../adapters/httpMediaStore';
 import { createSecureStorage } from '../../../adapters/secureStorage';
 import App from '../../../App';
 import { connectToEmulators } from '../../../dev/emulators/connectToEmulators';
 import { EMULATOR_PROFILES } from '../../../dev/emulators/profiles';
 import { signInAs } from '../../../dev/emulators/signInAsTestMember';
+import { fetchBytes } from '../../../dev/media/fetchBytes';
+import { createRecordingSharing } from '../fileAdapters';
 import { TEST_TIMEOUTS } from '../members';
 import {
   createManualNetworkState,
@@ -40,6 +43,7 @@ export function createPhone({ profile = EMULATOR_PROFILES.test, adapters, timeou
       networkState: createManualNetworkState(),
       crashReporter: { reportError: jest.fn() },
       randomUUID,
+      sharing: createRecordingSharing(),
       ...adapters,
     },
   };
@@ -51,10 +55,15 @@ export async function launchApp(phone, member) {
   const persistence = getReactNativePersistence(createSecureStorage(phone.secureStore));
   const { firebase, config } = connectToEmulators(phone.profile, { persistence });
   if (member) await signInAs(firebase.auth, member.userId);
+  const mediaStore = createHttpMediaStore({
+    auth: firebase.auth,
+    imageUrlPrefix: config.imageUrlPrefix,
+    readBytes: fetchBytes,
+  });
   const view = render(
     <App
       firebase={firebase}
-      adapters={phone.adapters}
+      adapters={{ mediaStore, ...phone.adapters }}
       config={{ ...config, timeouts: phone.timeouts }}
     />,
   );

@@ -1,0 +1,9 @@
+/* A browser would scroll the page in place of passing the touch to the drag gesture. */
+[aria-label^='Drag to reorder'] {
+  touch-action: none;
+}
+
+/* A phone draws no scroll bar beside its content. */
+* {
+  scrollbar-width: none;
+}

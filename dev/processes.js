@@ -1,0 +1,51 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+
+const POLL_INTERVAL_MS = 250;
+
+/** Without these, Expo asks for an account and contacts its servers. */
+export const EXPO_ENVIRONMENT = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};
+
+/**
+ * Starts a command in its own process group, so that it gets one interrupt, from `stop`: a second
+ * one would make the Firebase CLI quit before it has saved its data.
+ */
+export function startProcess(command, args, environment) {
+  const child = spawn(command, args, {
+    detached: true,
+    stdio: ['ignore', 'inherit', 'inherit'],
+    env: { ...process.env, ...environment },
+  });
+  let isRunning = true;
+  const exit = once(child, 'exit')
+    .catch((error) => console.error(`Cannot run ${command}: ${error.message}. See the README.`))
+    .finally(() => (isRunning = false));
+
+  return {
+    exit,
+    async waitForUrl(url) {
+      while (isRunning) {
+        const response = await fetch(url).catch(() => null);
+        if (response?.ok) return response;
+        await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
+      }
+      throw new Error(`${command} exited before ${url} answered`);
+    },
+    async stop() {
+      if (isRunning) child.kill('SIGINT');
+      await exit;
+    },
+  };
+}
+
+/** Runs a command in the foreground and returns its exit code. */
+export async function runCommand(command, args, environment) {
+  const child = spawn(command, args, { stdio: 'inherit', env: { ...process.env, ...environment } });
+  const [exitCode] = await once(child, 'exit');
+  return exitCode ?? 1;
+}
