@@ -3,6 +3,7 @@ import { endSession } from '../services/auth';
 import { listenToUser } from '../services/profiles';
 import { TimeoutError } from '../utils/errors';
 import { createAccountStore } from './account';
+import { watchBlockChanges } from './blockChanges';
 import { createCache } from './cache';
 import { createConnectivityStore } from './connectivity';
 import { createEntityStore } from './entities';
@@ -14,11 +15,15 @@ import { startOutboxSender } from './outboxSender';
 import { createQueryClient } from './queryClient';
 import { createReadMarkerStore } from './readMarkers';
 
-function listenToMember({ backend, account, entities, cache }) {
+function listenToMember({ backend, account, entities, cache, onDeletion }) {
   const handleError = (error) => account.setState({ error });
   const handleUser = (user) => {
     if (user) entities.mergeEntities({ users: [user] });
     account.setState({ isProfileMissing: user === null });
+  };
+  const handleAccount = (value) => {
+    account.setState({ account: value });
+    if (value?.status === 'deleted') onDeletion();
   };
   cache.setList({
     key: 'profile',
@@ -28,7 +33,7 @@ function listenToMember({ backend, account, entities, cache }) {
   });
   return [
     listenToUser(backend, backend.userId, handleUser, handleError),
-    listenToAccount(backend, (value) => account.setState({ account: value }), handleError),
+    listenToAccount(backend, handleAccount, handleError),
     listenToBlocks(backend, (blocks) => account.setState({ blocks }), handleError),
   ];
 }
@@ -63,9 +68,10 @@ export function createMemberRuntime(appRuntime, userId) {
 
   function start() {
     stopFunctions = [
-      ...listenToMember({ backend, account, entities, cache }),
+      ...listenToMember({ backend, account, entities, cache, onDeletion: signOut }),
       connectivity.start(),
       cache.start(),
+      watchBlockChanges({ account, entities, queryClient }),
       startMessageCache({ backend, cache, entities, loadEntity, outbox }),
       startOutboxSender({ backend, outbox, connectivity, session: appRuntime.session }),
     ];

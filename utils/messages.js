@@ -78,3 +78,14 @@ export function formatThreadTime(time, now = Date.now()) {
   if (isSameDay(time, subDays(now, 1))) return `Yesterday, ${clockTime}`;
   return `${format(time, isSameYear(time, now) ? 'EEE d MMM' : 'd MMM yyyy')}, ${clockTime}`;
 }
+
+/** Returns a conversation's one-line preview. `item` is the attached item, once it has loaded. */
+export function getMessagePreview({ senderId, text, listId }, { userId, item }) {
+  const isOwn = senderId === userId;
+  if (text) {
+    const line = text.replace(/\s+/g, ' ');
+    return isOwn ? `You: ${line}` : line;
+  }
+  const attachment = listId ? 'a list' : (item?.title ?? 'an item');
+  return `${isOwn ? 'You sent' : 'Sent'} ${attachment}`;
+}
