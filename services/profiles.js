@@ -1,8 +1,8 @@
-import { doc, serverTimestamp, writeBatch } from 'firebase/firestore';
+import { doc, serverTimestamp, updateDoc, writeBatch } from 'firebase/firestore';
 
 import { getHandleId } from '../functions/shared/ids';
 import { fetchDocument, listenToDocument } from './documents';
-import { awaitRequest } from './requests';
+import { awaitRequest, callFunction } from './requests';
 
 export async function checkHandleAvailability(backend, handle) {
   const claim = await fetchDocument(backend, `handles/${getHandleId(handle)}`);
@@ -26,6 +26,14 @@ export function createProfile(
     createdAt: serverTimestamp(),
   });
   return awaitRequest(backend, batch.commit());
+}
+
+export function updateProfile(backend, fields) {
+  return awaitRequest(backend, updateDoc(doc(backend.firestore, 'users', backend.userId), fields));
+}
+
+export function deleteAccount(backend) {
+  return callFunction(backend, 'deleteAccount', {});
 }
 
 export function listenToUser(backend, userId, onUser, onError) {

@@ -1,3 +1,4 @@
+import LegalScreen from '../../screens/account/LegalScreen';
 import CodeScreen from '../../screens/signIn/CodeScreen';
 import SignInScreen from '../../screens/signIn/SignInScreen';
 import WelcomeScreen from '../../screens/signIn/WelcomeScreen';
@@ -6,4 +7,5 @@ export const VISITOR_ROUTES = [
   { name: 'Welcome', component: WelcomeScreen },
   { name: 'SignIn', component: SignInScreen },
   { name: 'Code', component: CodeScreen },
+  { name: 'Legal', component: LegalScreen },
 ];

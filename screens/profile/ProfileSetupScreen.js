@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import Button from '../../components/Button';
@@ -7,14 +8,17 @@ import FormScrollView from '../../components/forms/FormScrollView';
 import FormTextField from '../../components/forms/FormTextField';
 import ScreenFrame from '../../components/frame/ScreenFrame';
 import HandleField from '../../components/people/HandleField';
+import ProfilePhotoField from '../../components/people/ProfilePhotoField';
 import { LIMITS } from '../../functions/shared/limits';
 import { profileSetupSchema } from '../../functions/shared/schemas/profile';
+import { useImageCleanup } from '../../hooks/images/useImageCleanup';
 import { useHandleAvailability } from '../../hooks/people/useHandleAvailability';
 import { useCanWrite } from '../../hooks/useAccount';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useWrite } from '../../hooks/useWrite';
 import { createProfile } from '../../services/profiles';
 import { describeError } from '../../utils/errors';
+import { toProfileFields } from '../../utils/profileForm';
 
 export default function ProfileSetupScreen() {
   const { signOut } = useRuntime();
@@ -22,17 +26,22 @@ export default function ProfileSetupScreen() {
   const { control, handleSubmit, setFocus } = useForm({
     resolver: zodResolver(profileSetupSchema),
     mode: 'onTouched',
-    defaultValues: { displayName: '', handle: '' },
+    defaultValues: { displayName: '', handle: '', photo: null },
   });
   const { availability, recheck } = useHandleAvailability(useWatch({ control, name: 'handle' }));
+  const [isUploading, setIsUploading] = useState(false);
+  const trackSave = useImageCleanup(useWatch({ control, name: 'photo' }));
+  const saveProfile = (backend, values) =>
+    trackSave(createProfile(backend, toProfileFields(values)));
   // Another member can claim the handle between the check and the write.
-  const write = useWrite(createProfile, { onError: () => recheck() });
+  const write = useWrite(saveProfile, { onError: () => recheck() });
   const isTaken = availability === 'taken';
   const submit = handleSubmit(write.submit);
 
   return (
     <ScreenFrame title="Set up your profile" backKind="none">
       <FormScrollView>
+        <ProfilePhotoField control={control} onUploadingChange={setIsUploading} />
         <FormTextField
           control={control}
           name="displayName"
@@ -48,7 +57,7 @@ export default function ProfileSetupScreen() {
           title="Enter Foyer"
           size="large"
           isPending={write.isPending}
-          isDisabled={!canWrite || isTaken}
+          isDisabled={!canWrite || isTaken || isUploading}
           onPress={submit}
         />
         <Button title="Sign out" variant="plain" onPress={signOut} />

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { createTextSchema } from '../fields.js';
+import { createTextSchema, idSchema } from '../fields.js';
 import { LIMITS } from '../limits.js';
 
 export const handleSchema = z
@@ -15,7 +15,17 @@ export const handleSchema = z
 
 export const displayNameSchema = createTextSchema(LIMITS.displayName, 'Enter your name.');
 
+const photoSchema = z.object({ url: z.string(), thumbnailUrl: z.string().nullable() }).nullable();
+
 export const profileSetupSchema = z.object({
   handle: handleSchema,
   displayName: displayNameSchema,
+  photo: photoSchema,
+});
+
+export const profileEditSchema = z.object({
+  displayName: displayNameSchema,
+  bio: createTextSchema(LIMITS.bio),
+  photo: photoSchema,
+  featuredArtistIds: z.array(idSchema).max(LIMITS.featuredArtists),
 });
