@@ -1,4 +1,4 @@
-import { doc, orderBy, serverTimestamp, setDoc } from 'firebase/firestore';
+import { doc, orderBy, serverTimestamp, setDoc, updateDoc } from 'firebase/firestore';
 
 import { listenToPage } from './documents';
 import { awaitRequest, callFunction } from './requests';
@@ -17,7 +17,8 @@ export function listenToNewestFeedEntry(backend, onEntry, onError) {
   });
 }
 
-export function createPost(backend, postId, draft) {
+/** Returns the stored fields of a new post, without `createdAt`. */
+export function buildNewPost(authorId, draft) {
   const {
     kind,
     note,
@@ -26,9 +27,9 @@ export function createPost(backend, postId, draft) {
     recipientIds = [],
     answersRequestId = null,
   } = draft;
-  const post = {
+  return {
     kind,
-    authorId: backend.userId,
+    authorId,
     itemId,
     note,
     topic,
@@ -36,8 +37,30 @@ export function createPost(backend, postId, draft) {
     isPublic: recipientIds.length === 0,
     answersRequestId,
     status: 'published',
-    createdAt: serverTimestamp(),
     editedAt: null,
   };
+}
+
+export function createPost(backend, postId, draft) {
+  const post = { ...buildNewPost(backend.userId, draft), createdAt: serverTimestamp() };
   return awaitRequest(backend, setDoc(doc(backend.firestore, 'posts', postId), post));
+}
+
+function updatePost(backend, postId, fields) {
+  return awaitRequest(backend, updateDoc(doc(backend.firestore, 'posts', postId), fields));
+}
+
+export function editPost(backend, postId, { note, topic = null }) {
+  return updatePost(backend, postId, {
+    note,
+    topic,
+    status: 'edited',
+    editedAt: serverTimestamp(),
+  });
+}
+
+export const DELETED_POST_FIELDS = { status: 'deleted', note: '', topic: null };
+
+export function deletePost(backend, postId) {
+  return updatePost(backend, postId, DELETED_POST_FIELDS);
 }

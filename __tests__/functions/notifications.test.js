@@ -29,23 +29,29 @@ const ACTIONS = [
     writeRemoval: () => writeUnfollow(context, 'actor', 'author'),
   },
   {
-    expected: { type: 'thank', targetId: 'post', postId: 'post' },
+    expected: { type: 'thank', targetId: 'post', postId: 'post', itemId: 'item' },
     handleEvent: notifyThank,
     writeAction: () => writeThank(context, 'actor', 'post'),
     writeRemoval: () => writeThankRemoval(context, 'actor', 'post'),
   },
   {
-    expected: { type: 'comment', targetId: 'new', postId: 'post' },
+    expected: {
+      type: 'comment',
+      targetId: 'new',
+      postId: 'post',
+      postAuthorId: 'author',
+      itemId: 'item',
+    },
     handleEvent: notifyComment,
     writeAction: () => writeComment(context, 'new', { authorId: 'actor' }),
   },
   {
-    expected: { type: 'suggestion', targetId: 'new', postId: 'new' },
+    expected: { type: 'suggestion', targetId: 'new', postId: 'new', itemId: 'item' },
     handleEvent: notifyPost,
     writeAction: () => writeSuggestion(context, 'new', ['author'], { authorId: 'actor' }),
   },
   {
-    expected: { type: 'answer', targetId: 'new', postId: 'new' },
+    expected: { type: 'answer', targetId: 'new', postId: 'new', itemId: 'item' },
     handleEvent: notifyPost,
     writeAction: () =>
       writePost(context, 'new', {

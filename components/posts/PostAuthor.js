@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
+import { POST_KIND_LABELS } from '../../constants/postKinds';
 import { useUser } from '../../hooks/useEntities';
 import { useOpenScreen } from '../../hooks/useScreens';
 import { formatAge } from '../../utils/dates';
@@ -9,17 +10,13 @@ import { UserRowSkeleton } from '../states/Skeletons';
 import Tag from '../Tag';
 import Touchable from '../Touchable';
 
-const KIND_TAGS = {
-  suggestion: { icon: 'gift-outline', title: 'Suggests' },
-  request: { icon: 'help-circle-outline', title: 'Asks' },
-};
-
 export default function PostAuthor({ post }) {
   const author = useUser(post.authorId);
   const openScreen = useOpenScreen();
   if (!author) return <UserRowSkeleton />;
 
   const detail = formatAge(post.createdAt) + (post.status === 'edited' ? ' · edited' : '');
+  const { tag } = POST_KIND_LABELS[post.kind];
   const summary = <UserSummary user={author} detail={detail} />;
   return (
     <View style={styles.row}>
@@ -35,7 +32,7 @@ export default function PostAuthor({ post }) {
           </Touchable>
         )}
       </View>
-      {KIND_TAGS[post.kind] && <Tag {...KIND_TAGS[post.kind]} />}
+      {tag && <Tag {...tag} />}
     </View>
   );
 }

@@ -1,26 +1,62 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING, TOUCH_TARGET } from '../../constants/layout';
 import { useThank } from '../../hooks/useToggles';
 import { playLightHaptic } from '../../utils/haptics';
 import { formatCount, formatQuantity } from '../../utils/text';
 import Chip from '../Chip';
+import Text from '../Text';
 import ToggleIcon from '../ToggleIcon';
+import Touchable from '../Touchable';
 
-export default function ThankButton({ postId }) {
-  const { isThanked, thankCount, isDisabled, toggle } = useThank('post', postId);
+/** A chip on a post, and a heart with a count on a comment. */
+export default function ThankButton({ targetType, targetId }) {
+  const { isThanked, thankCount, isDisabled, toggle } = useThank(targetType, targetId);
   const verb = isThanked ? 'Thanked' : 'Thank';
+  const countLabel = formatQuantity(thankCount, 'thank');
+  const heart = <ToggleIcon name="heart" isOn={isThanked} subjectId={targetId} size={18} />;
 
   function handlePress() {
     playLightHaptic();
     toggle();
   }
 
+  if (targetType === 'comment') {
+    return (
+      <Touchable
+        label={`${verb} comment, ${countLabel}`}
+        isDisabled={isDisabled}
+        style={styles.compact}
+        onPress={handlePress}
+      >
+        {heart}
+        {thankCount > 0 && (
+          <Text variant="chip" color={isThanked ? 'link' : 'textSecondary'}>
+            {formatCount(thankCount)}
+          </Text>
+        )}
+      </Touchable>
+    );
+  }
   return (
     <Chip
       title={thankCount > 0 ? `${verb} · ${formatCount(thankCount)}` : verb}
-      label={`${verb}, ${formatQuantity(thankCount, 'thank')}`}
-      leading={<ToggleIcon name="heart" isOn={isThanked} subjectId={postId} size={18} />}
+      label={`${verb}, ${countLabel}`}
+      leading={heart}
       variant={isThanked ? 'tinted' : 'quiet'}
       isDisabled={isDisabled}
       onPress={handlePress}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  compact: {
+    minWidth: TOUCH_TARGET,
+    minHeight: TOUCH_TARGET,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+  },
+});

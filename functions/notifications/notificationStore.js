@@ -11,8 +11,8 @@ function getNotificationRef(firestore, { type, userId, actorId, targetId }) {
 }
 
 /**
- * Stores `{ userId, type, actorId, targetId, postId, createdAt }` once, if the recipient accepts it.
- * A repeated call leaves `read` as it is.
+ * Stores `{ userId, type, actorId, targetId, postId, createdAt }` once, if the recipient accepts it,
+ * with `itemId` for a post's item and `postAuthorId` for a comment. A repeated call leaves `read` as it is.
  */
 export async function createNotification(context, notification) {
   if (!(await acceptsNotification(context, notification))) return;

@@ -39,7 +39,15 @@ export async function notifyComment(context, { params: { commentId }, before, af
   ]);
   if (!comment || !post) return;
 
-  const notification = { type: 'comment', actorId, targetId: commentId, postId, createdAt };
+  const notification = {
+    type: 'comment',
+    actorId,
+    targetId: commentId,
+    postId,
+    postAuthorId: post.authorId,
+    itemId: post.itemId,
+    createdAt,
+  };
   await Promise.all(
     getDistinctIds([post.authorId, ...commenterIds]).map(async (userId) => {
       if (!(await canOpenPost(firestore, userId, post))) return;

@@ -8,9 +8,10 @@ export async function notifyPost(context, { params: { postId }, before, after })
   const post = await loadPublished(firestore, `posts/${postId}`);
   if (!post) return;
 
-  const { authorId: actorId, recipientIds, answersRequestId, createdAt } = post;
+  const { authorId: actorId, recipientIds, answersRequestId, itemId, createdAt } = post;
+  const notification = { actorId, targetId: postId, postId, itemId, createdAt };
   const notifyUser = (userId, type) =>
-    createNotification(context, { userId, type, actorId, targetId: postId, postId, createdAt });
+    createNotification(context, { ...notification, userId, type });
   const request = answersRequestId && (await loadPublished(firestore, `posts/${answersRequestId}`));
   await Promise.all([
     ...recipientIds.map((recipientId) => notifyUser(recipientId, 'suggestion')),

@@ -15,6 +15,7 @@ export async function notifyThank(context, { before, after }) {
     actorId,
     targetId,
     postId: targetType === 'post' ? targetId : target.postId,
+    itemId: targetType === 'post' ? target.itemId : null,
     createdAt,
   });
 }

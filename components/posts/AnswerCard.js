@@ -1,0 +1,33 @@
+import { memo } from 'react';
+
+import { useEntity, useItem, useUser } from '../../hooks/useEntities';
+import { useOpenScreen } from '../../hooks/useScreens';
+import ItemRow from '../items/ItemRow';
+import InlineName from '../people/InlineName';
+import Text from '../Text';
+import PostActions from './PostActions';
+import PostSurface from './PostSurface';
+
+const NOTE_LINE_COUNT = 4;
+
+/** A suggestion under the request that it answers. */
+function AnswerCard({ postId }) {
+  const post = useEntity('posts', postId);
+  const item = useItem(post.itemId);
+  const author = useUser(post.authorId);
+  const openScreen = useOpenScreen();
+  const openPost = () => openScreen('Post', { postId });
+  return (
+    <PostSurface post={post} onPress={openPost}>
+      {item && <ItemRow item={item} />}
+      <Text numberOfLines={NOTE_LINE_COUNT}>
+        {author && <InlineName user={author} />}{' '}
+        {post.note || <Text color="textSecondary">suggests this.</Text>}
+        {post.status === 'edited' && <Text color="textSecondary"> · edited</Text>}
+      </Text>
+      <PostActions post={post} item={item} onOpenComments={openPost} />
+    </PostSurface>
+  );
+}
+
+export default memo(AnswerCard);
