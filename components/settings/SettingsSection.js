@@ -7,12 +7,12 @@ import Card from '../Card';
 import SectionHeader from '../SectionHeader';
 
 /** A titled card with a divider between its children. */
-export default function SettingsSection({ title, children, ...cardProps }) {
+export default function SettingsSection({ title, style, children, ...cardProps }) {
   const styles = useStyles(createStyles);
   return (
     <View>
       <SectionHeader title={title} />
-      <Card style={styles.card} {...cardProps}>
+      <Card style={[styles.card, style]} {...cardProps}>
         {Children.toArray(children).map((child, index) => (
           <View key={child.key} style={index > 0 && styles.dividedRow}>
             {child}

@@ -2,6 +2,7 @@ import * as z from 'zod';
 
 import { createTextSchema, idSchema } from '../fields.js';
 import { LIMITS } from '../limits.js';
+import { itemFieldsSchema } from './item.js';
 
 export const SUSPENSION_REASON_LIMIT = 200;
 
@@ -26,3 +27,9 @@ export const setSuspensionSchema = z.discriminatedUnion('isSuspended', [
   suspensionFormSchema.extend({ userId: idSchema, isSuspended: z.literal(true) }),
   z.strictObject({ userId: idSchema, isSuspended: z.literal(false) }),
 ]);
+
+export const correctItemSchema = z.strictObject({
+  itemId: idSchema,
+  reportId: idSchema.nullish(),
+  fields: itemFieldsSchema,
+});
