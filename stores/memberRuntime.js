@@ -40,7 +40,7 @@ function listenToMember({ backend, account, entities, cache, onDeletion }) {
 
 /** Extends the app runtime with one member's state. Nothing in it is shared with the next member. */
 export function createMemberRuntime(appRuntime, userId) {
-  const { fileStorage, networkState, randomUUID } = appRuntime.adapters;
+  const { fileStorage, networkState, randomUUID, sharing } = appRuntime.adapters;
   const backend = {
     ...appRuntime.backend,
     userId,
@@ -92,6 +92,7 @@ export function createMemberRuntime(appRuntime, userId) {
     await endSession(backend);
     stop();
     [cache, account, outbox, readMarkers].forEach((store) => store.erase());
+    sharing.removeFiles();
   }
 
   return {

@@ -31,7 +31,10 @@ export function createPersistedStore(
       name,
       version,
       migrate,
-      storage: createJSONStorage(() => ({ ...fileStorage, setItem: writeFile })),
+      storage: createJSONStorage(() => ({
+        getItem: () => fileStorage.getItem(name),
+        setItem: writeFile,
+      })),
       partialize: (state) =>
         Object.fromEntries(Object.keys(schema.shape).map((key) => [key, state[key]])),
       merge: (storedState, initialState) => ({
