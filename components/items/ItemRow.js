@@ -7,13 +7,14 @@ import Touchable from '../Touchable';
 import ItemCaption from './ItemCaption';
 import ItemThumbnail from './ItemThumbnail';
 
-/** Cover and caption as one control that opens the item, with `trailing` controls beside it. */
+/** Cover, caption and `children` as one control that opens the item, beside `trailing` controls. */
 export default function ItemRow({
   item,
   coverWidth = 52,
   label = describeItem(item),
   onPress,
   trailing,
+  children,
 }) {
   const openScreen = useOpenScreen();
   return (
@@ -25,6 +26,7 @@ export default function ItemRow({
       >
         <ItemThumbnail item={item} width={coverWidth} />
         <ItemCaption item={item} />
+        {children}
       </Touchable>
       {trailing}
     </View>

@@ -1,0 +1,40 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { GUTTER, SPACING } from '../../constants/layout';
+import Chip from '../Chip';
+import SectionHeader from '../SectionHeader';
+
+export default function RecentSearches({ searches, onSelect, onClear }) {
+  if (searches.length === 0) return null;
+  return (
+    <View>
+      <View style={styles.header}>
+        <SectionHeader title="Recent searches" action={{ title: 'Clear', onPress: onClear }} />
+      </View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.chips}
+      >
+        {searches.map((search) => (
+          <Chip
+            key={search}
+            title={search}
+            label={`Search for ${search}`}
+            icon="time-outline"
+            variant="tinted"
+            style={styles.chip}
+            onPress={() => onSelect(search)}
+          />
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: GUTTER, marginBottom: -SPACING.xs },
+  chips: { gap: SPACING.sm, paddingHorizontal: GUTTER },
+  chip: { maxWidth: 220 },
+});
