@@ -56,7 +56,11 @@ const OWNER_WRITES = Object.entries({
   'remove a thank': { operations: buildDelete('thanks/alice_carol-post') },
   'save an item': {
     operations: writes.buildSaveWrite('item'),
-    fields: { category: 'book', searchTerms: {} },
+    fields: { category: 'book', searchTerms: {}, createdAt: new Date('2999-01-01T00:00:00Z') },
+  },
+  'restore a save with its original createdAt': {
+    operations: writes.buildSaveWrite('item', { createdAt: PAST_DATE }),
+    fields: { createdAt: null },
   },
   'mark a save as done': {
     operations: buildUpdate('saves/alice_place', { saveStatus: 'done' }),
