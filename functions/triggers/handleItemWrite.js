@@ -1,5 +1,6 @@
 import { indexItem } from '../catalog/indexItem.js';
 import { propagateItemRename } from '../catalog/propagateItemRename.js';
+import { registerItemKey } from '../import/itemKeys.js';
 import { combineHandlers } from '../runtime/events.js';
 import { countWrite } from '../safety/countWrite.js';
 import { reindexSavesOfItem } from '../saves/reindexSavesOfItem.js';
@@ -8,5 +9,6 @@ export const handleItemWrite = combineHandlers(
   indexItem,
   propagateItemRename,
   countWrite,
+  registerItemKey,
   reindexSavesOfItem,
 );
