@@ -20,9 +20,11 @@ function getPositionBetween(previousEntry, nextEntry) {
  * `toIndex` is exhausted and the whole list is renumbered.
  */
 export function planMove(entries, itemId, toIndex) {
-  if (entries[toIndex].id === itemId) return [];
+  const fromIndex = entries.findIndex(({ id }) => id === itemId);
+  if (fromIndex === -1 || fromIndex === toIndex) return [];
   const otherEntries = entries.filter(({ id }) => id !== itemId);
-  const position = getPositionBetween(otherEntries[toIndex - 1], otherEntries[toIndex]);
+  const previousEntry = otherEntries.slice(0, toIndex).at(-1);
+  const position = getPositionBetween(previousEntry, otherEntries[toIndex]);
   if (position !== null) return [{ id: itemId, position }];
   const orderedIds = otherEntries.map(({ id }) => id);
   orderedIds.splice(toIndex, 0, itemId);

@@ -1,8 +1,9 @@
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
 import { useEntity, useUser } from '../../hooks/useEntities';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useOpenScreen } from '../../hooks/useScreens';
 import { getListSummary } from '../../utils/listLabels';
 import { isolateText } from '../../utils/text';
@@ -14,15 +15,13 @@ import ListCovers from './ListCovers';
 
 const COVER_WIDTH = 50;
 const COMPACT_COVER_WIDTH = 40;
-const COMPACT_WINDOW_WIDTH = 360;
 
 /** Opens a list that is in the entity store. `isOwnerShown` adds the owner's name. */
 function ListCard({ listId, isOwnerShown = false }) {
   const list = useEntity('lists', listId);
   const owner = useUser(isOwnerShown ? list.ownerId : undefined);
   const openScreen = useOpenScreen();
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < COMPACT_WINDOW_WIDTH;
+  const isCompact = useIsCompactWindow();
   const summary = [owner && isolateText(getDisplayName(owner)), getListSummary(list)]
     .filter(Boolean)
     .join(' · ');
