@@ -1,17 +1,16 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import Button from '../../components/Button';
 import FieldError from '../../components/forms/FieldError';
-import SearchField from '../../components/forms/SearchField';
 import ScreenFrame from '../../components/frame/ScreenFrame';
 import PagedList from '../../components/PagedList';
 import PersonOption from '../../components/people/PersonOption';
+import DebouncedSearchField from '../../components/search/DebouncedSearchField';
 import { UserRowSkeleton } from '../../components/states/Skeletons';
 import { GUTTER, SPACING } from '../../constants/layout';
 import { usePickerPeople } from '../../hooks/people/usePickerPeople';
-import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useScreenResult } from '../../hooks/useScreens';
 
 const NO_FOLLOWS = {
@@ -38,21 +37,6 @@ function useSelection(initialIds, maxCount) {
     [maxCount],
   );
   return { ...selection, toggleUser };
-}
-
-/** Keeps the typed text to itself, so that a keystroke renders no row. */
-function PeopleSearchField({ onSearch }) {
-  const [text, setText] = useState('');
-  const searchText = useDebouncedValue(text.trim());
-  useEffect(() => onSearch(searchText), [onSearch, searchText]);
-  return (
-    <SearchField
-      label="Search people"
-      placeholder="Name or handle"
-      value={text}
-      onChangeText={setText}
-    />
-  );
 }
 
 /** Finishes with an array of user ids; with `maxCount` 1, as soon as one is tapped. */
@@ -89,7 +73,13 @@ export default function PeoplePickerScreen({ route }) {
         title={title}
         backKind="close"
         actions={doneButton}
-        accessory={<PeopleSearchField onSearch={setText} />}
+        accessory={
+          <DebouncedSearchField
+            label="Search people"
+            placeholder="Name or handle"
+            onSearch={setText}
+          />
+        }
       >
         <FieldError
           message={isLimitExceeded && `You can choose up to ${maxCount} people.`}
