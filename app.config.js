@@ -33,6 +33,8 @@ module.exports = {
     'expo-font',
     'expo-secure-store',
     'expo-web-browser',
+    // Uploads source maps during a release build.
+    ...(process.env.SENTRY_DSN ? ['@sentry/react-native/expo'] : []),
     [
       'expo-splash-screen',
       { image: getAssetPath('mark.png'), imageWidth: 200, backgroundColor: BRAND_COLOR },
@@ -47,5 +49,8 @@ module.exports = {
       },
     ],
   ],
-  extra: Object.fromEntries(SETTING_NAMES.map((name) => [name, process.env[name] ?? ''])),
+  extra: {
+    ...Object.fromEntries(SETTING_NAMES.map((name) => [name, process.env[name] ?? ''])),
+    ...(process.env.EAS_PROJECT_ID && { eas: { projectId: process.env.EAS_PROJECT_ID } }),
+  },
 };

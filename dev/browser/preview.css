@@ -7,3 +7,8 @@
 * {
   scrollbar-width: none;
 }
+
+/* A phone's multiline input starts at one line and grows with its text. */
+textarea {
+  field-sizing: content;
+}
