@@ -1,4 +1,9 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { useMemo } from 'react';
 
 import OverlayHost from '../components/overlays/OverlayHost';
@@ -7,6 +12,7 @@ import { usePalette } from '../hooks/useTheme';
 import MemberNavigator from './MemberNavigator';
 import { VISITOR_ROUTES } from './routes/visitorRoutes';
 import RouteStack from './RouteStack';
+import { useAppLinks } from './useAppLinks';
 
 function createNavigationTheme({ scheme, background }) {
   const baseTheme = scheme === 'dark' ? DarkTheme : DefaultTheme;
@@ -18,8 +24,16 @@ export default function RootNavigator() {
   const { userId } = useRuntime();
   const palette = usePalette();
   const theme = useMemo(() => createNavigationTheme(palette), [palette]);
+  const navigationRef = useNavigationContainerRef();
+  const openPendingLink = useAppLinks(navigationRef);
   return (
-    <NavigationContainer key={userId} theme={theme}>
+    <NavigationContainer
+      key={userId}
+      ref={navigationRef}
+      theme={theme}
+      onReady={openPendingLink}
+      onStateChange={openPendingLink}
+    >
       <OverlayHost>
         {userId ? <MemberNavigator /> : <RouteStack routes={VISITOR_ROUTES} />}
       </OverlayHost>
