@@ -25,8 +25,8 @@ export function describeNotification({ type, userId, targetId, postId, postAutho
 }
 
 /** Returns `[screenName, params]`. */
-export function getNotificationRoute({ type, actorId, postId }) {
+export function getNotificationRoute({ type, actorId, targetId, postId }) {
   if (type === 'follow') return ['Profile', { userId: actorId }];
   if (type === 'message') return ['Thread', { userId: actorId }];
-  return ['Post', { postId }];
+  return ['Post', targetId === postId ? { postId } : { postId, commentId: targetId }];
 }

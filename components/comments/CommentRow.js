@@ -10,7 +10,7 @@ import { getDisplayName } from '../../utils/userLabels';
 import Card from '../Card';
 import IconButton from '../IconButton';
 import Avatar from '../people/Avatar';
-import InlineName from '../people/InlineName';
+import NamedSentence from '../people/NamedSentence';
 import ThankButton from '../posts/ThankButton';
 import { UserRowSkeleton } from '../states/Skeletons';
 import Text from '../Text';
@@ -44,9 +44,7 @@ function CommentRow({ commentId, onEdit }) {
       <Card style={styles.bubble}>
         <View style={styles.header}>
           <View style={styles.byline}>
-            <Text numberOfLines={1} style={styles.name}>
-              <InlineName user={author} />
-            </Text>
+            <NamedSentence user={author} numberOfLines={1} style={styles.name} />
             <Text variant="metadata" color="textSecondary">
               {formatAge(comment.createdAt)}
               {comment.editedAt !== null && ' · edited'}

@@ -11,7 +11,7 @@ import { getDisplayName } from '../../utils/userLabels';
 import Icon from '../Icon';
 import ItemThumbnail from '../items/ItemThumbnail';
 import Avatar from '../people/Avatar';
-import InlineName from '../people/InlineName';
+import NamedSentence from '../people/NamedSentence';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
@@ -38,9 +38,7 @@ function NotificationRow({ notification, onOpen }) {
         </View>
       </View>
       <View style={styles.text}>
-        <Text>
-          {actor ? <InlineName user={actor} /> : 'Someone'} {phrase}
-        </Text>
+        <NamedSentence user={actor}>{phrase}</NamedSentence>
         <Text variant="metadata" color="textSecondary" numberOfLines={1}>
           {item ? `${age} · ${isolateText(item.title)}` : age}
         </Text>

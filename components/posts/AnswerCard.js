@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { useEntity, useItem, useUser } from '../../hooks/useEntities';
 import { useOpenScreen } from '../../hooks/useScreens';
 import ItemRow from '../items/ItemRow';
-import InlineName from '../people/InlineName';
+import NamedSentence from '../people/NamedSentence';
 import Text from '../Text';
 import PostActions from './PostActions';
 import PostSurface from './PostSurface';
@@ -20,11 +20,10 @@ function AnswerCard({ postId }) {
   return (
     <PostSurface post={post} onPress={openPost}>
       {item && <ItemRow item={item} />}
-      <Text numberOfLines={NOTE_LINE_COUNT}>
-        {author && <InlineName user={author} />}{' '}
+      <NamedSentence user={author} numberOfLines={NOTE_LINE_COUNT}>
         {post.note || <Text color="textSecondary">suggests this.</Text>}
         {post.status === 'edited' && <Text color="textSecondary"> · edited</Text>}
-      </Text>
+      </NamedSentence>
       <PostActions post={post} item={item} onOpenComments={openPost} />
     </PostSurface>
   );

@@ -17,8 +17,8 @@ const NO_COMMENTS = {
 const LIST_CONTENT_STYLE = { paddingBottom: SPACING.sm };
 
 /** Returns a function that scrolls to a row as soon as `rows` holds it. */
-function useScrollToRow(listRef, rows) {
-  const targetId = useRef(null);
+function useScrollToRow(listRef, rows, initialRowId) {
+  const targetId = useRef(initialRowId);
   useEffect(() => {
     const index = rows.indexOf(targetId.current);
     if (index === -1) return;
@@ -31,12 +31,12 @@ function useScrollToRow(listRef, rows) {
 }
 
 /** A published post with its answers and comments, above the comment bar. */
-export default function PostThread({ post }) {
+export default function PostThread({ post, initialCommentId }) {
   const { queryClient } = useRuntime();
   const comments = useComments(post);
   const listRef = useRef(null);
   const inputRef = useRef(null);
-  const scrollToRow = useScrollToRow(listRef, comments.rows);
+  const scrollToRow = useScrollToRow(listRef, comments.rows, initialCommentId);
   const [editedCommentId, setEditedCommentId] = useState(null);
 
   useEffect(() => {

@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING, TOUCH_TARGET } from '../../constants/layout';
+import { useEntity } from '../../hooks/useEntities';
+import { useRuntime } from '../../hooks/useRuntime';
 import { useThank } from '../../hooks/useToggles';
 import { playLightHaptic } from '../../utils/haptics';
 import { formatCount, formatQuantity } from '../../utils/text';
@@ -9,11 +11,13 @@ import Text from '../Text';
 import ToggleIcon from '../ToggleIcon';
 import Touchable from '../Touchable';
 
-/** A chip on a post, and a heart with a count on a comment. */
+/** A chip on a post, and a heart with a count on a comment. An author sees only the count. */
 export default function ThankButton({ targetType, targetId }) {
   const { isThanked, thankCount, isDisabled, toggle } = useThank(targetType, targetId);
+  const isOwn = useRuntime().userId === useEntity(`${targetType}s`, targetId).authorId;
   const verb = isThanked ? 'Thanked' : 'Thank';
   const countLabel = formatQuantity(thankCount, 'thank');
+  const title = thankCount > 0 ? `${verb} · ${formatCount(thankCount)}` : verb;
   const heart = <ToggleIcon name="heart" isOn={isThanked} subjectId={targetId} size={18} />;
 
   function handlePress() {
@@ -26,7 +30,7 @@ export default function ThankButton({ targetType, targetId }) {
       <Touchable
         label={`${verb} comment, ${countLabel}`}
         isDisabled={isDisabled}
-        style={styles.compact}
+        style={[styles.compact, isOwn && thankCount > 0 && styles.legible]}
         onPress={handlePress}
       >
         {heart}
@@ -40,7 +44,8 @@ export default function ThankButton({ targetType, targetId }) {
   }
   return (
     <Chip
-      title={thankCount > 0 ? `${verb} · ${formatCount(thankCount)}` : verb}
+      title={isOwn ? countLabel : title}
+      style={isOwn && styles.legible}
       label={`${verb}, ${countLabel}`}
       leading={heart}
       variant={isThanked ? 'tinted' : 'quiet'}
@@ -51,6 +56,7 @@ export default function ThankButton({ targetType, targetId }) {
 }
 
 const styles = StyleSheet.create({
+  legible: { opacity: 1 },
   compact: {
     minWidth: TOUCH_TARGET,
     minHeight: TOUCH_TARGET,

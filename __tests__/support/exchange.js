@@ -1,0 +1,49 @@
+import { doc, writeBatch } from 'firebase/firestore';
+
+import { EMULATOR_PROFILES } from '../../dev/emulators/profiles';
+import { getServerFirestore } from '../../dev/emulators/writeAsServer';
+import { createComment } from '../../services/comments';
+import { createDocumentId } from '../../services/documents';
+import { setFollowed } from '../../services/follows';
+import { fetchPostPage } from '../../services/posts';
+import { addPost, createMember } from './members';
+import { waitForDocument } from './serverDocuments';
+
+/** Returns the new comment's id. */
+export async function addComment(member, postId, text = 'A comment') {
+  const commentId = createDocumentId(member);
+  await createComment(member, commentId, { postId, text });
+  return commentId;
+}
+
+/** Creates Ana, who follows Ben, and one post by Ben that has reached her feed. */
+export async function createFollowedPost(fields) {
+  const [ana, ben] = await Promise.all([createMember('Ana'), createMember('Ben')]);
+  await setFollowed(ana, ben.userId, true);
+  const postId = await addPost(ben, fields);
+  await waitForDocument(`users/${ana.userId}/timeline/${postId}`);
+  return { ana, ben, postId };
+}
+
+export async function fetchOwnPosts(member) {
+  return (await fetchPostPage(member, { source: 'author', sourceId: member.userId })).posts;
+}
+
+/** Stores `count` unread notifications as the server would. */
+export function storeNotifications(member, count, fields) {
+  const firestore = getServerFirestore(EMULATOR_PROFILES.test);
+  const batch = writeBatch(firestore);
+  for (let index = 0; index < count; index += 1) {
+    batch.set(doc(firestore, 'notifications', createDocumentId(member)), {
+      userId: member.userId,
+      type: 'follow',
+      actorId: 'actor',
+      targetId: 'actor',
+      postId: null,
+      read: false,
+      createdAt: new Date(),
+      ...fields,
+    });
+  }
+  return batch.commit();
+}
