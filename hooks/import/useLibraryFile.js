@@ -15,20 +15,27 @@ function readLibraryFile({ name, size, bytes }) {
   return { name, library, rowCount, batches: buildImportBatches(library) };
 }
 
-/** Lets the member choose an export. `file` is `{ name, library, rowCount, batches }`, or null. */
+/**
+ * Lets the member choose an export. `file` is `{ name, library, rowCount, batches }`, or null, and
+ * `choiceCount` changes with it. Cancelling the picker keeps the previous file.
+ */
 export function useLibraryFile() {
   const { documentPicker } = useRuntime().adapters;
-  const [state, setState] = useState({ file: null, error: null, isReading: false });
+  const [choice, setChoice] = useState({ file: null, error: null, choiceCount: 0 });
+  const [isReading, setIsReading] = useState(false);
 
   async function chooseFile() {
-    setState({ file: null, error: null, isReading: true });
+    if (isReading) return;
+    const choiceCount = choice.choiceCount + 1;
+    setIsReading(true);
     try {
       const pickedFile = await documentPicker.pickFile({ maxByteCount: MAX_BYTE_COUNT });
-      setState({ file: pickedFile && readLibraryFile(pickedFile), error: null, isReading: false });
+      if (pickedFile) setChoice({ file: readLibraryFile(pickedFile), error: null, choiceCount });
     } catch (error) {
-      setState({ file: null, error, isReading: false });
+      setChoice({ file: null, error, choiceCount });
     }
+    setIsReading(false);
   }
 
-  return { ...state, chooseFile };
+  return { ...choice, isReading, chooseFile };
 }

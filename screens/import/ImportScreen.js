@@ -4,11 +4,11 @@ import ImportRun from '../../components/import/ImportRun';
 import { useLibraryFile } from '../../hooks/import/useLibraryFile';
 
 export default function ImportScreen() {
-  const { file, error, isReading, chooseFile } = useLibraryFile();
+  const { file, error, choiceCount, isReading, chooseFile } = useLibraryFile();
   return (
     <ScreenFrame title="Import your library">
       {file ? (
-        <ImportRun file={file} onChooseFile={chooseFile} />
+        <ImportRun key={choiceCount} file={file} onChooseFile={chooseFile} />
       ) : (
         <ImportInstructions isReading={isReading} error={error} onChooseFile={chooseFile} />
       )}
