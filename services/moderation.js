@@ -27,12 +27,14 @@ export async function fetchReportPage(backend, cursor) {
   };
 }
 
-/** Returns a page of the accounts of suspended members. */
+/** Returns a page of the accounts of suspended members who have a profile. */
 export async function fetchSuspendedPage(backend, cursor) {
   const isSuspended = where('status', '==', 'suspended');
   const page = await fetchPage(backend, 'accounts', [isSuspended], { cursor });
   const userIds = page.rows.map(({ id }) => id);
-  return { ...page, users: await fetchDocuments(backend, 'users', userIds) };
+  const users = await fetchDocuments(backend, 'users', userIds);
+  const rows = page.rows.filter((account) => users.some((user) => user.id === account.id));
+  return { rows, nextCursor: page.nextCursor, users };
 }
 
 /** `request` is `{ reportId, resolution }`; resolution is `dismiss` or `remove`. */

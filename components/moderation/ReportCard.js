@@ -37,7 +37,7 @@ function ReportCard({ report }) {
   const reporterName = reporter?.handle ? `@${reporter.handle}` : 'deleted user';
   const AuthorButton = authorStatus === 'suspended' ? ReinstateButton : SuspendButton;
   return (
-    <Card style={styles.card}>
+    <Card testID={`report-${report.id}`} style={styles.card}>
       <View style={styles.heading}>
         <Text role="heading" variant="overline" color="textSecondary">
           {`Reported ${REPORT_TARGET_NOUNS[targetType]}`}

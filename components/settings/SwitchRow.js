@@ -12,6 +12,7 @@ export default function SwitchRow({ value, onChange, ...rowProps }) {
         value={value}
         trackColor={{ false: palette.inputBorder, true: palette.primary }}
         thumbColor={palette.onPrimary}
+        activeThumbColor={palette.onPrimary}
         ios_backgroundColor={palette.inputBorder}
       />
     </View>

@@ -1,7 +1,14 @@
 import { isExistingAccount } from '../runtime/members.js';
 import { getTargetRef } from './reportTargets.js';
 
-const EMPTY_SNAPSHOT = { title: null, text: null, imageUrl: null, itemId: null, postId: null };
+const EMPTY_SNAPSHOT = {
+  title: null,
+  text: null,
+  imageUrl: null,
+  itemId: null,
+  postId: null,
+  listId: null,
+};
 
 // Each returns the author's id and the fields of EMPTY_SNAPSHOT that its target type has.
 const CONTENT_READERS = {
@@ -19,8 +26,13 @@ const CONTENT_READERS = {
     text: bio,
     imageUrl: photoUrl,
   }),
-  message: ({ senderId, text, itemId }) => ({ authorId: senderId, text, itemId }),
-  list: ({ ownerId, title, description }) => ({ authorId: ownerId, title, text: description }),
+  message: ({ senderId, text, itemId, listId }) => ({ authorId: senderId, text, itemId, listId }),
+  list: ({ ownerId, title, description }, listId) => ({
+    authorId: ownerId,
+    title,
+    text: description,
+    listId,
+  }),
   item: ({ createdBy, title, alternateTitles, addressText, externalUrl, imageUrl }, itemId) => ({
     authorId: createdBy,
     title,
