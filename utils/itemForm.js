@@ -56,8 +56,8 @@ export function toFormValues(source) {
 
 /** An all-day event runs from the first minute of its first day to the last of its last. */
 function getEventFields({ creatorIds, startsAt, endsAt, timeZone, isAllDay, venueId }) {
-  const parseTime = (dateTime, allDayTime) =>
-    parseVenueTime(isAllDay ? { ...dateTime, time: allDayTime } : dateTime, timeZone);
+  const parseTime = ({ date, time }, allDayTime) =>
+    parseVenueTime({ date, time: isAllDay ? date && allDayTime : time }, timeZone);
   return {
     creatorIds,
     startsAt: parseTime(startsAt, '00:00'),

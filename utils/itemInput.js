@@ -46,8 +46,8 @@ export function parseLink(text) {
 
 /** Returns the instant at which the clock in `timeZone` shows `date` (yyyy-MM-dd) and `time` (HH:mm). */
 export function parseVenueTime({ date, time }, timeZone) {
-  if (date === null) return null;
-  if (time === null) return NaN;
+  if (date === null && time === null) return null;
+  if (date === null || time === null) return NaN;
   const [year, month, day] = date.split('-').map(Number);
   const [hours, minutes] = time.split(':').map(Number);
   return new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime();

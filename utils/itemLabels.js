@@ -1,17 +1,22 @@
 import { ITEM_KINDS } from '../constants/itemKinds';
 import { formatVenueTime, formatYear } from './dates';
+import { formatEventPeriod } from './eventTimes';
 
 export function getItemKind({ type, subtype }) {
   return ITEM_KINDS[subtype] ?? ITEM_KINDS[type];
 }
 
+function formatEventStart({ startsAt, timeZone, isAllDay }) {
+  const getYear = (time) => formatVenueTime(time, timeZone, 'yyyy');
+  const thisYearPattern = isAllDay ? 'EEE d MMM' : 'EEE HH:mm';
+  const isThisYear = getYear(startsAt) === getYear(Date.now());
+  return formatVenueTime(startsAt, timeZone, isThisYear ? thisYearPattern : 'd MMM yyyy');
+}
+
 /** Returns the line above a title, such as "Book · 1955" or "Concert · Sat 20:00". */
 export function getItemOverline(item) {
   const { label } = getItemKind(item);
-  if (item.startsAt != null) {
-    const pattern = item.isAllDay ? 'EEE d MMM' : 'EEE HH:mm';
-    return `${label} · ${formatVenueTime(item.startsAt, item.timeZone, pattern)}`;
-  }
+  if (item.startsAt != null) return `${label} · ${formatEventStart(item)}`;
   return item.year == null ? label : `${label} · ${formatYear(item.year)}`;
 }
 
@@ -20,7 +25,11 @@ export function getItemByline(item) {
   return item.venueName ?? item.addressText ?? item.creatorNames?.join(', ') ?? '';
 }
 
-/** Returns what a screen reader says for an item. */
+/** Returns what a screen reader says for an item, including the date that a row draws. */
 export function describeItem(item) {
-  return [item.title, getItemOverline(item), getItemByline(item)].filter(Boolean).join(', ');
+  const summary =
+    item.startsAt == null
+      ? getItemOverline(item)
+      : `${getItemKind(item).label} · ${formatEventPeriod(item)}`;
+  return [item.title, summary, getItemByline(item)].filter(Boolean).join(', ');
 }

@@ -1,4 +1,4 @@
-import { normalizeTitle } from '../functions/shared/search';
+import { buildSearchTerms, normalizeTitle, parseSearchQuery } from '../functions/shared/search';
 
 export const MATCH_RANK = { exact: 0, prefix: 1, terms: 2 };
 
@@ -39,4 +39,14 @@ export function rankPeople(users, text) {
     getMatchRank([user.displayName, user.handle].map(normalizeTitle), normalizedQuery),
     -(user.followerCount ?? 0),
   ]);
+}
+
+/** Keeps the items that the server's term query would find for `text`; all for blank `text`. */
+export function filterItemsByText(items, text) {
+  const queryTerms = parseSearchQuery(text);
+  if (queryTerms.length === 0) return items;
+  return items.filter(({ title, alternateTitles, creatorNames = [] }) => {
+    const terms = buildSearchTerms([title, ...creatorNames, ...alternateTitles]);
+    return queryTerms.every((term) => terms.includes(term));
+  });
 }

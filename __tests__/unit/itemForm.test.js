@@ -110,6 +110,7 @@ test('what was entered for another type is neither checked nor saved', () => {
 test.each([
   ['no start', {}, 'startsAt'],
   ['a start without a time', { startsAt: { ...JULY_10, time: null } }, 'startsAt'],
+  ['an end without a date', { startsAt: JULY_10, endsAt: { ...JULY_10, date: null } }, 'endsAt'],
   ['an end without a time', { startsAt: JULY_10, endsAt: { ...JULY_10, time: null } }, 'endsAt'],
   [
     'an end before its start',

@@ -35,6 +35,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
+    paddingVertical: SPACING.xs,
   },
   name: { flexShrink: 1, textAlign: 'left' },
 });

@@ -14,7 +14,9 @@ import { useTopBarHeight } from './ItemTopBar';
 
 const MAX_COVER_WIDTH = 128;
 const LONG_TITLE_LENGTH = 36;
-const STACKED_FONT_SCALE = 1.4;
+// Beyond either limit, the title goes below the cover.
+const MAX_SIDE_TITLE_LENGTH = 60;
+const MAX_SIDE_FONT_SCALE = 1.3;
 // The gradient shows through the image, which keeps white text readable over a white picture.
 const BACKDROP_OPACITY = 0.22;
 
@@ -22,7 +24,7 @@ export default function ItemHero({ item }) {
   const styles = useStyles(createStyles);
   const paddingTop = useTopBarHeight();
   const { width, fontScale } = useWindowDimensions();
-  const isStacked = fontScale >= STACKED_FONT_SCALE;
+  const isStacked = fontScale > MAX_SIDE_FONT_SCALE || item.title.length > MAX_SIDE_TITLE_LENGTH;
   const coverWidth = Math.min(MAX_COVER_WIDTH, Math.round(width / 3));
   const textWidth = width - 2 * GUTTER - (isStacked ? 0 : coverWidth + SPACING.lg);
   const fontSize = fitTitleSize(

@@ -75,7 +75,7 @@ export default function DateTimeField({
       <View style={styles.row}>
         {renderButton('date')}
         {hasTime && renderButton('time')}
-        {isOptional && value.date !== null && (
+        {isOptional && Boolean(value.date ?? value.time) && (
           <IconButton
             icon="close-circle"
             label={`Remove ${label.toLowerCase()}`}

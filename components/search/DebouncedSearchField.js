@@ -13,5 +13,6 @@ export default function DebouncedSearchField({ ref, onSearch, ...fieldProps }) {
   const searchText = text === '' ? '' : debouncedText.trim();
   useImperativeHandle(ref, () => ({ text: text.trim(), setText }), [text]);
   useEffect(() => onSearch(searchText), [onSearch, searchText]);
-  return <SearchField value={text} onChangeText={setText} {...fieldProps} />;
+  // The text becomes the title of a new item, so it is typed with capitals.
+  return <SearchField value={text} autoCapitalize="words" onChangeText={setText} {...fieldProps} />;
 }

@@ -4,10 +4,14 @@ import ScreenFrame from '../../components/frame/ScreenFrame';
 import ItemChoiceRow from '../../components/items/ItemChoiceRow';
 import DebouncedSearchField from '../../components/search/DebouncedSearchField';
 import SearchResultList from '../../components/search/SearchResultList';
-import { useSuggestedItems } from '../../hooks/items/useSuggestedItems';
-import { useItemSearch } from '../../hooks/search/useItemSearch';
+import { usePickerItems } from '../../hooks/items/usePickerItems';
 import { useOpenForResult, useScreenResult } from '../../hooks/useScreens';
 
+const SOURCE_TITLES = {
+  recent: 'Recently saved or added',
+  newest: 'New on Foyer',
+  local: 'Available offline',
+};
 const PLACEHOLDERS = { artist: 'Artist’s name', place: 'Name of the place' };
 
 /** Resolves with the id of an existing or new item. `type` limits both; `title` is the heading. */
@@ -17,8 +21,7 @@ export default function ItemPickerScreen({ route }) {
   const openForResult = useOpenForResult();
   const fieldRef = useRef(null);
   const [text, setText] = useState('');
-  const results = useItemSearch(text, type);
-  const suggestions = useSuggestedItems(type);
+  const { source, query } = usePickerItems(text, type);
   const renderRow = useCallback(
     (itemId) => <ItemChoiceRow itemId={itemId} onChoose={finish} />,
     [finish],
@@ -44,9 +47,9 @@ export default function ItemPickerScreen({ route }) {
       }
     >
       <SearchResultList
-        query={text === '' ? suggestions.query : results}
+        query={query}
         text={text}
-        suggestionsTitle={suggestions.isRecent ? 'Recently saved or added' : 'New on Foyer'}
+        suggestionsTitle={SOURCE_TITLES[source]}
         renderRow={renderRow}
         onCreate={createItem}
       />

@@ -67,7 +67,7 @@ const eventSchema = baseSchema
     subtype: z.enum(SUBTYPES_BY_TYPE.event),
     creatorIds: creatorIdsSchema,
     startsAt: createRangeSchema(MIN_TIME, MAX_TIME, 'Choose when it starts.'),
-    endsAt: createRangeSchema(MIN_TIME, MAX_TIME, 'Choose the time at which it ends.').nullable(),
+    endsAt: createRangeSchema(MIN_TIME, MAX_TIME, 'Choose both a date and a time.').nullable(),
     timeZone: z.string().min(1).max(LIMITS.timeZone),
     isAllDay: z.boolean(),
     venueId: idSchema.nullable(),
