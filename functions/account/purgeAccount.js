@@ -19,7 +19,7 @@ const OWNED_DOCUMENT_FIELDS = [
   ['blocks', 'blockedId'],
   ['notifications', 'userId'],
 ];
-const COLLECTIONS_KEYED_BY_USER_ID = ['settings', 'writeRates'];
+const COLLECTIONS_KEYED_BY_USER_ID = ['settings', 'writeRates', 'importRates'];
 
 async function forEachMatch(query, handleSnapshot) {
   for await (const snapshots of iterateQueryPages(query, PAGE_SIZE)) {

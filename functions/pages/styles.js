@@ -13,7 +13,7 @@ header { color: #fff; border-radius: 0 0 24px 24px;
   background: radial-gradient(circle at 95% -20px, #0f0b261a 150px, #0000 151px), var(--header); }
 header > div, main, nav { max-width: 42rem; margin: auto; padding: 20px; }
 h1, h2, .wordmark { font-family: ui-serif, Georgia, serif; font-weight: 600; line-height: 1.2; }
-h1 { margin: 28px 0 12px; font-size: clamp(1.9rem, 7vw, 2.6rem); }
+h1 { margin: 28px 0 12px; text-wrap: balance; font-size: clamp(1.9rem, 7vw, 2.6rem); }
 h2 { margin: 0 0 12px; font-size: 1.3rem; }
 header p { margin: 0 0 12px; font-size: 1.1rem; }
 a { color: var(--link); }

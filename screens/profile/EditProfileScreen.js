@@ -10,6 +10,7 @@ import FormTextField from '../../components/forms/FormTextField';
 import { useDiscardGuard } from '../../components/forms/useDiscardGuard';
 import ScreenFrame from '../../components/frame/ScreenFrame';
 import ArtistNamesField from '../../components/people/ArtistNamesField';
+import DisplayNameField from '../../components/people/DisplayNameField';
 import ProfilePhotoField from '../../components/people/ProfilePhotoField';
 import { GUTTER, SPACING } from '../../constants/layout';
 import { LIMITS } from '../../functions/shared/limits';
@@ -57,13 +58,7 @@ export default function EditProfileScreen({ navigation }) {
       <FieldError message={write.error && describeError(write.error)} style={styles.saveError} />
       <FormScrollView>
         <ProfilePhotoField control={control} onUploadingChange={setIsUploading} />
-        <FormTextField
-          control={control}
-          name="displayName"
-          label="Name"
-          characterLimit={LIMITS.displayName}
-          autoComplete="name"
-        />
+        <DisplayNameField control={control} />
         <FormTextField
           control={control}
           name="bio"

@@ -5,11 +5,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import Button from '../../components/Button';
 import FieldError from '../../components/forms/FieldError';
 import FormScrollView from '../../components/forms/FormScrollView';
-import FormTextField from '../../components/forms/FormTextField';
 import ScreenFrame from '../../components/frame/ScreenFrame';
+import DisplayNameField from '../../components/people/DisplayNameField';
 import HandleField from '../../components/people/HandleField';
 import ProfilePhotoField from '../../components/people/ProfilePhotoField';
-import { LIMITS } from '../../functions/shared/limits';
 import { profileSetupSchema } from '../../functions/shared/schemas/profile';
 import { useImageCleanup } from '../../hooks/images/useImageCleanup';
 import { useHandleAvailability } from '../../hooks/people/useHandleAvailability';
@@ -42,12 +41,8 @@ export default function ProfileSetupScreen() {
     <ScreenFrame title="Set up your profile" backKind="none">
       <FormScrollView>
         <ProfilePhotoField control={control} onUploadingChange={setIsUploading} />
-        <FormTextField
+        <DisplayNameField
           control={control}
-          name="displayName"
-          label="Name"
-          characterLimit={LIMITS.displayName}
-          autoComplete="name"
           enterKeyHint="next"
           onSubmitEditing={() => setFocus('handle')}
         />
