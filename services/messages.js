@@ -4,6 +4,7 @@ import { fetchPage, listenToDocument, listenToPage } from './documents';
 import { awaitRequest, callFunction } from './requests';
 
 export const MESSAGE_PAGE_SIZE = 30;
+const OFFLINE_FOLLOWEE_COUNT = 100;
 
 const NEWEST_MESSAGE_FIRST = [orderBy('sentAt', 'desc')];
 const getMessagesPath = (conversationId) => `conversations/${conversationId}/messages`;
@@ -42,6 +43,15 @@ export async function fetchMessagesSince(backend, conversationId, time) {
   const constraints = [where('sentAt', '>=', new Date(time)), ...NEWEST_MESSAGE_FIRST];
   const options = { pageSize: MESSAGE_PAGE_SIZE };
   return (await fetchPage(backend, getMessagesPath(conversationId), constraints, options)).rows;
+}
+
+/** Returns the members followed most recently, whom the people picker offers while offline. */
+export async function fetchRecentFolloweeIds(backend) {
+  const constraints = [where('followerId', '==', backend.userId), orderBy('createdAt', 'desc')];
+  const page = await fetchPage(backend, 'follows', constraints, {
+    pageSize: OFFLINE_FOLLOWEE_COUNT,
+  });
+  return page.rows.map(({ followeeId }) => followeeId);
 }
 
 /** `onReadAt` gets 0 for a conversation that the member has never opened. */

@@ -72,7 +72,7 @@ export function createMemberRuntime(appRuntime, userId) {
       connectivity.start(),
       cache.start(),
       watchBlockChanges({ account, entities, queryClient }),
-      startMessageCache({ backend, cache, entities, loadEntity, outbox }),
+      startMessageCache({ backend, cache, connectivity, entities, loadEntity, outbox }),
       startOutboxSender({ backend, outbox, connectivity, session: appRuntime.session }),
     ];
   }

@@ -1,7 +1,13 @@
-import { fetchMessagesSince, listenToConversations, MESSAGE_PAGE_SIZE } from '../services/messages';
+import {
+  fetchMessagesSince,
+  fetchRecentFolloweeIds,
+  listenToConversations,
+  MESSAGE_PAGE_SIZE,
+} from '../services/messages';
 import { appendOlderPage } from '../utils/liveRows';
 import {
   CONVERSATIONS_CACHE_KEY,
+  FOLLOWEES_CACHE_KEY,
   getAttachmentIds,
   getConversationEntityIds,
   getThreadCacheKey,
@@ -14,10 +20,13 @@ const RECENT_THREAD_COUNT = 5;
 const ignoreError = () => {};
 
 /**
- * Keeps the conversation list, the most recent threads and what the outbox shows in the cache,
- * whichever screen is open. Returns a function that stops it.
+ * Keeps the conversation list, the most recent threads, the followed members and what the outbox
+ * shows in the cache, whichever screen is open. Returns a function that stops it.
  */
-export function startMessageCache({ backend, cache, entities, loadEntity, outbox }) {
+export function startMessageCache({ backend, cache, connectivity, entities, loadEntity, outbox }) {
+  const getFollowingCount = () => entities.getEntity('users', backend.userId)?.followingCount ?? 0;
+  let cachedFollowingCount = cache.getRows(FOLLOWEES_CACHE_KEY) ? getFollowingCount() : 0;
+
   function storeList(list) {
     cache.setList(list);
     for (const [kind, id] of list.entityIds) {
@@ -46,6 +55,19 @@ export function startMessageCache({ backend, cache, entities, loadEntity, outbox
     rows.slice(0, RECENT_THREAD_COUNT).forEach((row) => refreshThread(row).catch(ignoreError));
   }
 
+  async function refreshFollowees() {
+    if (getFollowingCount() === cachedFollowingCount || connectivity.getState().isOffline) return;
+    cachedFollowingCount = getFollowingCount();
+    try {
+      const rows = await fetchRecentFolloweeIds(backend);
+      const entityIds = rows.map((id) => ['users', id]);
+      storeList({ key: FOLLOWEES_CACHE_KEY, rows, entityIds, isPinned: true });
+    } catch {
+      // The next change of the entities or the connection tries again.
+      cachedFollowingCount = null;
+    }
+  }
+
   function handleOutbox({ messages }) {
     const entityIds = getUnsentMessages(messages).flatMap((message) => [
       ['users', message.recipientId],
@@ -57,6 +79,8 @@ export function startMessageCache({ backend, cache, entities, loadEntity, outbox
   const unsubscribers = [
     listenToConversations(backend, { onPage: handleConversations, onError: ignoreError }),
     outbox.subscribe(handleOutbox),
+    entities.subscribe(refreshFollowees),
+    connectivity.subscribe(refreshFollowees),
   ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
 }

@@ -15,6 +15,7 @@ export const REFUSAL_MESSAGES = {
 };
 
 export const CONVERSATIONS_CACHE_KEY = 'conversations';
+export const FOLLOWEES_CACHE_KEY = 'followees';
 export const getThreadCacheKey = (conversationId) => `thread/${conversationId}`;
 
 export function getOtherUserId({ participantIds }, userId) {

@@ -1,22 +1,16 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, SPACING, TOUCH_TARGET } from '../../constants/layout';
 import { LIMITS } from '../../functions/shared/limits';
 import { messageTextSchema } from '../../functions/shared/schemas/messages';
 import { useEnqueueMessage } from '../../hooks/messages/useEnqueueMessage';
 import { useOpenForResult } from '../../hooks/useScreens';
-import { useStyles } from '../../hooks/useTheme';
 import FieldFooter from '../forms/FieldFooter';
-import TextInput from '../forms/TextInput';
+import InputBar from '../forms/InputBar';
 import { useDiscardGuard } from '../forms/useDiscardGuard';
 import IconButton from '../IconButton';
 
 /** Holds the draft itself, so that typing renders nothing else. It works offline. */
 export default function MessageComposer({ recipientId }) {
-  const styles = useStyles(createStyles);
-  const { bottom } = useSafeAreaInsets();
   const enqueueMessage = useEnqueueMessage();
   const openForResult = useOpenForResult();
   const [draft, setDraft] = useState('');
@@ -34,24 +28,12 @@ export default function MessageComposer({ recipientId }) {
   }
 
   return (
-    <View style={[styles.bar, { paddingBottom: bottom + SPACING.md }]}>
-      {hasDraft && error && (
-        <FieldFooter
-          error={error.issues[0].message}
-          value={draft}
-          characterLimit={LIMITS.messageText}
-        />
-      )}
-      <View style={styles.row}>
-        <IconButton variant="tinted" icon="add" label="Send an item" onPress={sendItem} />
-        <TextInput
-          multiline
-          label="Message"
-          placeholder="Message"
-          value={draft}
-          style={styles.input}
-          onChangeText={setDraft}
-        />
+    <InputBar
+      label="Message"
+      placeholder="Message"
+      value={draft}
+      leading={<IconButton variant="tinted" icon="add" label="Send an item" onPress={sendItem} />}
+      trailing={
         <IconButton
           variant="primary"
           icon="arrow-up"
@@ -59,29 +41,16 @@ export default function MessageComposer({ recipientId }) {
           isDisabled={!text}
           onPress={sendText}
         />
-      </View>
-    </View>
+      }
+      onChangeText={setDraft}
+    >
+      {hasDraft && error && (
+        <FieldFooter
+          error={error.issues[0].message}
+          value={draft}
+          characterLimit={LIMITS.messageText}
+        />
+      )}
+    </InputBar>
   );
 }
-
-const createStyles = (palette) =>
-  StyleSheet.create({
-    bar: {
-      gap: SPACING.sm,
-      paddingTop: SPACING.md,
-      paddingHorizontal: GUTTER,
-      borderTopWidth: 1,
-      borderTopColor: palette.divider,
-      backgroundColor: palette.surface,
-    },
-    row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-    input: {
-      flex: 1,
-      minHeight: TOUCH_TARGET,
-      maxHeight: 132,
-      paddingHorizontal: SPACING.lg,
-      paddingVertical: SPACING.md,
-      borderRadius: TOUCH_TARGET / 2,
-      backgroundColor: palette.background,
-    },
-  });

@@ -45,6 +45,18 @@ function toOwnMessage(snapshot, senderId) {
   throw createRefusal('already-exists', 'message-id-taken', message);
 }
 
+/** Returns false when the message had been stored before. */
+async function createMessage(context, request, messageRef, { senderId, recipientId, content }) {
+  const [isNotified] = await Promise.all([
+    acceptsNotification(context, { userId: recipientId, actorId: senderId, type: 'message' }),
+    requireWriter(context, request),
+    requireRecipient(context, senderId, recipientId),
+    requireAttachment(context, senderId, content),
+  ]);
+  const message = { senderId, recipientId, content, isNotified };
+  return tryWrite(buildBatch(context.firestore, messageRef, message).commit());
+}
+
 export async function sendMessage(context, request) {
   const { firestore } = context;
   const { id: senderId } = await requireMember(context, request);
@@ -54,18 +66,17 @@ export async function sendMessage(context, request) {
   const conversationId = getConversationId(senderId, recipientId);
   const messageRef = firestore.doc(`conversations/${conversationId}/messages/${messageId}`);
 
-  // A stored message is a success even when a block or a limit has begun since.
-  const storedMessage = await messageRef.get();
-  if (storedMessage.exists) return toOwnMessage(storedMessage, senderId);
-
-  const [isNotified] = await Promise.all([
-    acceptsNotification(context, { userId: recipientId, actorId: senderId, type: 'message' }),
-    requireWriter(context, request),
-    requireRecipient(context, senderId, recipientId),
-    requireAttachment(context, senderId, content),
-  ]);
-  const batch = buildBatch(firestore, messageRef, { senderId, recipientId, content, isNotified });
-  const isCreated = await tryWrite(batch.commit());
+  let isCreated = false;
+  try {
+    isCreated = await createMessage(context, request, messageRef, {
+      senderId,
+      recipientId,
+      content,
+    });
+  } catch (error) {
+    // A stored message is a success even when a block or a limit has begun since.
+    if (!(await messageRef.get()).exists) throw error;
+  }
   const [message] = await Promise.all([
     messageRef.get(),
     isCreated && recordWrite(context, senderId),

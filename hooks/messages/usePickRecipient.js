@@ -1,4 +1,4 @@
-import { CONVERSATIONS_CACHE_KEY, getOtherUserId } from '../../utils/messages';
+import { CONVERSATIONS_CACHE_KEY, FOLLOWEES_CACHE_KEY, getOtherUserId } from '../../utils/messages';
 import { useRuntime } from '../useRuntime';
 import { useOpenForResult } from '../useScreens';
 
@@ -8,7 +8,10 @@ export function usePickRecipient() {
   const openForResult = useOpenForResult();
   return async function pickRecipient(title) {
     const conversations = cache.getRows(CONVERSATIONS_CACHE_KEY) ?? [];
-    const leadingIds = conversations.map((conversation) => getOtherUserId(conversation, userId));
+    const leadingIds = [
+      ...conversations.map((conversation) => getOtherUserId(conversation, userId)),
+      ...(cache.getRows(FOLLOWEES_CACHE_KEY) ?? []),
+    ];
     const userIds = await openForResult('PeoplePicker', { title, maxCount: 1, leadingIds });
     return userIds?.[0];
   };
