@@ -80,6 +80,7 @@ const MEMBERS = buildOutcomes('UNAUTHENTICATED', 'OK');
 const WRITERS = buildOutcomes('UNAUTHENTICATED', 'PERMISSION_DENIED suspended');
 
 let targets;
+const sharedTokens = {};
 
 /** Each callable's expected outcomes, and a function that returns a valid request. */
 const CALLABLES = {
@@ -117,6 +118,10 @@ beforeAll(async () => {
   const author = await createMember();
   const itemId = await addItem(author);
   targets = { userId: author.userId, itemId, postId: await addPost(author, { itemId }) };
+  sharedTokens.moderator = await createMemberToken();
+  for (const [caller, createToken] of Object.entries(TOKEN_FACTORIES)) {
+    sharedTokens[caller] = await createToken();
+  }
 });
 
 test('the table has a row for every callable of functions/index.js', () => {
@@ -127,7 +132,9 @@ describe.each(callableNames)('%s', (name) => {
   const [expectedOutcomes, createRequest] = CALLABLES[name] ?? [];
 
   test.each(Object.keys(TOKEN_FACTORIES))('gives the expected outcome to a %s', async (caller) => {
-    const idToken = await TOKEN_FACTORIES[caller]();
+    // deleteAccount ends its caller's account, so it cannot use a shared one.
+    const idToken =
+      name === 'deleteAccount' ? await TOKEN_FACTORIES[caller]() : sharedTokens[caller];
 
     expect(await sendRequest(name, idToken, await createRequest())).toBe(expectedOutcomes[caller]);
   });
@@ -136,10 +143,8 @@ describe.each(callableNames)('%s', (name) => {
     ['malformed', buildMalformedRequests],
     ['oversized', buildOversizedRequests],
   ])('refuses %s requests', async (_, buildRequests) => {
-    const idToken = await createMemberToken();
-
     for (const [description, request] of buildRequests(await createRequest())) {
-      const outcome = await sendRequest(name, idToken, request);
+      const outcome = await sendRequest(name, sharedTokens.moderator, request);
       expect({ description, outcome }).toEqual({ description, outcome: 'INVALID_ARGUMENT' });
     }
   });

@@ -20,7 +20,7 @@ export default function MemberActionRow({ userId, renderAction }) {
 }
 
 const styles = StyleSheet.create({
-  // The control moves below the name when large text leaves no room for both.
+  // The control moves below the name when there is no room for both.
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
-  summary: { flexGrow: 1, flexBasis: 130 },
+  summary: { flexGrow: 1, flexBasis: 160 },
 });
