@@ -57,9 +57,18 @@ export async function fetchIsListed(backend, listId, itemId) {
   return (await fetchDocument(backend, `${getEntriesPath(listId)}/${itemId}`)) !== null;
 }
 
-/** Listens to all the entries, in order, as one page: a move can go to any index. */
-export function listenToListEntries(backend, listId, { onPage, onError }) {
-  return listenToPage(backend, getEntriesPath(listId), [orderBy('position')], {
+export function fetchEntryPage(backend, listId, cursor) {
+  return fetchPage(backend, getEntriesPath(listId), [orderBy('position')], { cursor });
+}
+
+/** Listens to the first page of entries; `fetchEntryPage` loads the others. */
+export function listenToEntryPage(backend, listId, options) {
+  return listenToPage(backend, getEntriesPath(listId), [orderBy('position')], options);
+}
+
+/** Listens to all the entries as one page, for their owner: a move can go to any index. */
+export function listenToAllEntries(backend, listId, { onPage, onError }) {
+  return listenToEntryPage(backend, listId, {
     pageSize: LIMITS.listEntries,
     onPage: ({ rows }) => onPage({ rows, nextCursor: null }),
     onError,

@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList from 'react-native-draggable-flatlist';
 
@@ -19,7 +19,7 @@ import EntryRow, { EntryRowSkeleton } from './EntryRow';
 import ListHeader from './ListHeader';
 import { useEntryMenu } from './useEntryMenu';
 
-// Without a distance, the list's pan gesture takes touches from scrolling and the back swipe.
+// Without it, the list's pan gesture takes touches from scrolling and from the back swipe.
 const DRAG_ACTIVATION_DISTANCE = 12;
 const SKELETON = [0, 1, 2].map((index) => <EntryRowSkeleton key={index} />);
 const getEntryKey = (entry) => entry.id;
@@ -31,8 +31,9 @@ export default function EntryList({ list, isOwn }) {
   const openMenu = useEntryMenu(list.id, entries);
   const openForResult = useOpenForResult();
   const { showToast } = useOverlays();
+  const dragValues = useRef(null);
   const paddingBottom = useBottomInset();
-  // `hasMore` holds until the listener replaces the cached rows, which may be incomplete.
+  // For the owner, `hasMore` holds until the listener replaces the cached rows, which may be incomplete.
   const isDisabled = !useCanWrite() || query.hasMore;
   const rows = useMemo(() => query.rows.map((entry, index) => ({ ...entry, index })), [query.rows]);
 
@@ -56,6 +57,12 @@ export default function EntryList({ list, isOwn }) {
     if (rows.length >= LIMITS.listEntries) return showToast(LIST_FULL_MESSAGE);
     const itemId = await openForResult('ItemPicker');
     if (itemId) entries.addItem(itemId);
+  }
+
+  function handleDragBegin() {
+    playLightHaptic();
+    // The library keeps the offset of an earlier swipe, which would displace the row.
+    dragValues.current.touchTranslate.set(0);
   }
 
   function handleDragEnd({ from, to }) {
@@ -102,7 +109,9 @@ export default function EntryList({ list, isOwn }) {
       windowSize={7}
       containerStyle={styles.container}
       contentContainerStyle={[styles.content, { paddingBottom }]}
-      onDragBegin={playLightHaptic}
+      onEndReached={query.loadMore}
+      onAnimValInit={(values) => (dragValues.current = values)}
+      onDragBegin={handleDragBegin}
       onDragEnd={handleDragEnd}
     />
   );

@@ -35,6 +35,7 @@ function EntryRow({ itemId, index, note, isOwn, isDisabled, isDragged, onDrag, o
           label={`Drag to reorder ${item.title}`}
           accessibilityHint="Or use Move up and Move down in its options."
           isDisabled={isDisabled}
+          aria-busy={isDragged}
           onPressIn={onDrag}
         />
       </View>

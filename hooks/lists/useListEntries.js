@@ -2,7 +2,9 @@ import { useEffect, useRef } from 'react';
 
 import {
   addListEntry,
-  listenToListEntries,
+  fetchEntryPage,
+  listenToAllEntries,
+  listenToEntryPage,
   removeListEntry,
   setListPositions,
 } from '../../services/listEntries';
@@ -21,9 +23,11 @@ const CACHED_ENTRY_COUNT = 50;
 export function useListEntries(listId, isOwn) {
   const { backend, overlays } = useRuntime();
   const writeEntry = useEntryCountWrite(listId);
+  const listenToEntries = isOwn ? listenToAllEntries : listenToEntryPage;
   const query = useLivePagedQuery({
     key: `lists/${listId}/entries`,
-    listen: (_, callbacks) => listenToListEntries(backend, listId, callbacks),
+    listen: (_, callbacks) => listenToEntries(backend, listId, callbacks),
+    fetchPage: (_, cursor) => fetchEntryPage(backend, listId, cursor),
     getSortValue: (entry) => -entry.position,
     cachedRowCount: isOwn ? CACHED_ENTRY_COUNT : 0,
     getRowEntityIds: (entry) => [['items', entry.id]],

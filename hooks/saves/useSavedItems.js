@@ -3,16 +3,11 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import { fetchSavePage } from '../../services/saves';
+import { hasEventEnded, MAX_OPEN_ENDED_DURATION_MS } from '../../utils/eventTimes';
 import { usePagedQuery } from '../usePagedQuery';
 import { useRuntime } from '../useRuntime';
 
 const OFFLINE_PAGE_COUNT = 4;
-const DAY_MS = 24 * 60 * 60 * 1000;
-
-/** An all-day event, or one without an end, counts as upcoming for a day after its last time. */
-function isUpcoming({ startsAt, endsAt, isAllDay }, now) {
-  return (endsAt ?? startsAt) + (isAllDay || endsAt == null ? DAY_MS : 0) >= now;
-}
 
 /** Lists saved item ids. `view` is `all`, `upcoming` or a `saveStatus`. */
 export function useSavedItems({ category, view, text }) {
@@ -21,7 +16,7 @@ export function useSavedItems({ category, view, text }) {
   const isUnfiltered = category === null && view === 'all' && text === '';
   const filter =
     view === 'upcoming'
-      ? { eventsSince: now - DAY_MS }
+      ? { eventsSince: now - MAX_OPEN_ENDED_DURATION_MS }
       : { category, saveStatus: view === 'all' ? null : view, text };
   const query = usePagedQuery({
     queryKey: ['saves', category, view, text],
@@ -35,7 +30,7 @@ export function useSavedItems({ category, view, text }) {
     entities,
     useShallow(({ items }) =>
       query.rows.filter(
-        (id) => items[id].isSaved && (view !== 'upcoming' || isUpcoming(items[id], now)),
+        (id) => items[id].isSaved && (view !== 'upcoming' || !hasEventEnded(items[id], now)),
       ),
     ),
   );
