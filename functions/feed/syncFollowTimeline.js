@@ -2,13 +2,12 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { isPublished } from '../posts/published.js';
 import { buildAuthorQuery } from '../posts/postQueries.js';
+import { deleteMatches } from '../runtime/deleteMatches.js';
 import { isBlockedPair, isExistingAccount } from '../runtime/members.js';
-import { iterateQueryPages } from '../runtime/queryPages.js';
 import { syncState, tryWrite } from '../runtime/writes.js';
 import { buildTimelineEntry, getFollowRef, getTimeline } from './timeline.js';
 
 const BACKFILL_POST_COUNT = 200;
-const REMOVAL_PAGE_SIZE = 500;
 
 async function loadFollowState(firestore, { followerId, followeeId }) {
   const [follow, account, isBlocked] = await Promise.all([
@@ -35,13 +34,8 @@ async function backfillEntries(firestore, { followerId, followeeId }) {
   await batch.commit();
 }
 
-async function removeEntries(firestore, { followerId, followeeId }) {
-  const query = getTimeline(firestore, followerId).where('authorId', '==', followeeId).select();
-  for await (const entries of iterateQueryPages(query, REMOVAL_PAGE_SIZE)) {
-    const batch = firestore.batch();
-    entries.forEach((entry) => batch.delete(entry.ref));
-    await batch.commit();
-  }
+function removeEntries(firestore, { followerId, followeeId }) {
+  return deleteMatches(getTimeline(firestore, followerId).where('authorId', '==', followeeId));
 }
 
 export async function syncFollowTimeline({ firestore }, { before, after }) {
