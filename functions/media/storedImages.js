@@ -23,14 +23,9 @@ export async function storeImage({ firestore, clock }, { uploaderId, kind, bytes
   return imageId;
 }
 
-/** Deletes every profile photo that the member uploaded, saved or not. */
-export function deleteProfileImages(firestore, userId) {
-  return deleteMatches(queryUploads(firestore, userId).where('kind', 'in', PROFILE_KINDS));
-}
-
 /** Deletes the member's profile photos. Item images stay in the catalog, without an uploader. */
 export async function purgeUploads(firestore, userId) {
-  await deleteProfileImages(firestore, userId);
+  await deleteMatches(queryUploads(firestore, userId).where('kind', 'in', PROFILE_KINDS));
   const query = queryUploads(firestore, userId).select();
   for await (const images of iterateQueryPages(query, PAGE_SIZE)) {
     await Promise.all(images.map((image) => image.ref.update({ uploaderId: null })));
