@@ -74,6 +74,8 @@ test.each([
 test.each([
   ['day first', ['24/12/2020', '01/02/2020'], ['2020-12-24', '2020-02-01']],
   ['month first', ['12/24/20', '1/2/20'], ['2020-12-24', '2020-01-02']],
+  ['named', ['1-Feb-20', 'March 4, 2021'], ['2020-02-01', '2021-03-04']],
+  ['serial numbers', ['44256'], ['2021-03-01']],
   ['impossible', ['2020-02-30'], [null]],
 ])('reads dates that are %s', (_, texts, expectedDates) => {
   const library = parseBooks(...texts.map((text) => ({ 'Date Added': text })));

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, RADIUS, SPACING } from '../../constants/layout';
-import { useExplore } from '../../hooks/explore/useExplore';
+import { useExplore, useRefreshExploreOnFocus } from '../../hooks/explore/useExplore';
 import PagedList from '../PagedList';
 import { SkeletonBlock } from '../states/Skeletons';
 import ExploreInvitation from './ExploreInvitation';
@@ -35,11 +35,15 @@ function SectionSkeleton() {
   );
 }
 
-/** What Explore shows before anything is typed. It scrolls itself. */
-export default function ExploreSections() {
+/** What Explore shows before anything is typed. It scrolls itself, with `header` on top. */
+export default function ExploreSections({ header }) {
+  const query = useExplore();
+  useRefreshExploreOnFocus();
   return (
     <PagedList
-      query={useExplore()}
+      query={query}
+      header={header}
+      isStateCompact={false}
       renderRow={renderSection}
       getItemType={getRowType}
       RowSkeleton={SectionSkeleton}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useStyles } from '../../hooks/useTheme';
 import ItemCover from '../items/ItemCover';
 import Text from '../Text';
@@ -14,10 +15,11 @@ const COVER_SLOTS = [-2, 2, -1, 1, 0];
 /** A title and a message, below the covers of up to five of the export's `works`. */
 export default function ImportHeadline({ works = [], title, message }) {
   const styles = useStyles(createStyles);
+  const isCompact = useIsCompactWindow();
   const covers = works.map((work, index) => ({ work, slot: COVER_SLOTS.at(-1 - index) })).reverse();
   return (
     <View style={styles.headline}>
-      {covers.length > 0 && (
+      {covers.length > 0 && !isCompact && (
         <View style={styles.covers}>
           {covers.map(({ work, slot }) => (
             <ItemCover

@@ -32,7 +32,7 @@ export default function ImportInstructions({ isReading, error, onChooseFile }) {
         <CoverFan coverWidth={96} />
         <ImportHeadline
           title="Bring your shelves"
-          message="Your books and films arrive in Saved, ready to pass on."
+          message="Your books and films arrive in Saved."
         />
         <FactList facts={SOURCES} />
       </ImportContent>

@@ -21,7 +21,7 @@ function listFacts({ lists, skippedRows }, { subtype, doneCount, plannedCount })
     statusCounts.length > 0 && {
       icon: 'bookmark-outline',
       title: statusCounts.join(', '),
-      detail: 'These go to Saved, in the order you added them.',
+      detail: 'They go to Saved, in the same order.',
     },
     lists.length > 0 && {
       icon: 'list-outline',

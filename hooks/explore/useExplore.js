@@ -1,10 +1,13 @@
-import { useMemo } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { fetchExplore } from '../../services/explore';
 import { useBlockedUserIds } from '../useAccount';
 import { usePagedQuery } from '../usePagedQuery';
 import { useRuntime } from '../useRuntime';
+
+const QUERY_KEY = ['explore', 'sections'];
 
 /** Without any content, an invitation takes the place of every section but the people. */
 async function fetchSectionPage(backend) {
@@ -34,7 +37,7 @@ export function useExplore() {
   const { entities } = useRuntime();
   const blockedUserIds = useBlockedUserIds();
   const query = usePagedQuery({
-    queryKey: ['explore', 'sections'],
+    queryKey: QUERY_KEY,
     fetchPage: fetchSectionPage,
     cachedPageCount: 1,
   });
@@ -52,6 +55,22 @@ export function useExplore() {
     ),
   );
   return { ...query, rows: useMemo(() => JSON.parse(serializedRows), [serializedRows]) };
+}
+
+/**
+ * The tab stays mounted, so it reloads when the member returns: once its data is stale, or at once
+ * while it shows an invitation, which the member may just have followed.
+ */
+export function useRefreshExploreOnFocus() {
+  const { queryClient } = useRuntime();
+  useFocusEffect(
+    useCallback(() => {
+      const predicate = (query) =>
+        query.isStaleByTime(query.options.staleTime) ||
+        query.state.data.pages[0].rows.some(({ entityIds }) => !entityIds);
+      queryClient.refetchQueries({ queryKey: QUERY_KEY, predicate }, { cancelRefetch: false });
+    }, [queryClient]),
+  );
 }
 
 /** Lists every id of one section. */

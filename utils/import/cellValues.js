@@ -3,7 +3,11 @@ import { toSingleLine } from '../singleLine';
 
 const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})(?!\d)/;
 const YEAR_LAST_DATE = /^(\d{1,2})[-/.](\d{1,2})[-/.](\d{4}|\d{2})(?!\d)/;
-const MONTHS_PER_YEAR = 12;
+const NAMED_MONTH_DATE = /^(?:(\d{1,2})\W+([a-z]{3,9})|([a-z]{3,9})\W+(\d{1,2}))\W+(\d{4}|\d{2})$/i;
+const SERIAL_DATE = /^\d{5}$/;
+const SERIAL_NUMBER_OF_1970 = 25_569;
+const MONTH_PREFIXES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
+const MONTHS_PER_YEAR = MONTH_PREFIXES.length;
 
 export function cleanLine(text = '') {
   return toSingleLine(text).normalize('NFC');
@@ -33,10 +37,26 @@ export function parseYear(text) {
   return year !== null && year >= LIMITS.yearMin && year <= LIMITS.yearMax ? year : null;
 }
 
-function toTime(year, month, day) {
+function toTime(writtenYear, month, day) {
+  const year = writtenYear < 100 ? 2000 + writtenYear : writtenYear;
   const date = new Date(Date.UTC(year, month - 1, day, 12));
   const isValid = year >= 1970 && date.getUTCMonth() === month - 1 && date.getUTCDate() === day;
   return isValid ? date.getTime() : null;
+}
+
+/** Parses the forms that have one reading: year first, a named month, or a serial number. */
+function parseUnambiguousDate(text) {
+  if (SERIAL_DATE.test(text)) {
+    const time = Date.UTC(1970, 0, 1 + Number(text) - SERIAL_NUMBER_OF_1970, 12);
+    return time > 0 ? time : null;
+  }
+  const yearFirstDate = YEAR_FIRST_DATE.exec(text);
+  if (yearFirstDate) return toTime(...yearFirstDate.slice(1).map(Number));
+  const namedMonthDate = NAMED_MONTH_DATE.exec(text);
+  if (!namedMonthDate) return null;
+  const [, leadingDay, trailingName, leadingName, trailingDay, year] = namedMonthDate;
+  const month = MONTH_PREFIXES.indexOf((leadingName ?? trailingName).slice(0, 3).toLowerCase()) + 1;
+  return toTime(Number(year), month, Number(leadingDay ?? trailingDay));
 }
 
 /**
@@ -50,11 +70,9 @@ export function createDateParser(texts) {
   const isMonthFirst = yearLastDates.some(([, , second]) => second > MONTHS_PER_YEAR);
 
   return function parseDate(text) {
-    const yearFirstDate = YEAR_FIRST_DATE.exec(text);
-    if (yearFirstDate) return toTime(...yearFirstDate.slice(1).map(Number));
     const [first, second, year] = YEAR_LAST_DATE.exec(text)?.slice(1).map(Number) ?? [];
-    if (year === undefined || (isDayFirst === isMonthFirst && first !== second)) return null;
-    const fullYear = year < 100 ? 2000 + year : year;
-    return isDayFirst ? toTime(fullYear, second, first) : toTime(fullYear, first, second);
+    if (year === undefined) return parseUnambiguousDate(text);
+    if (isDayFirst === isMonthFirst && first !== second) return null;
+    return isDayFirst ? toTime(year, second, first) : toTime(year, first, second);
   };
 }

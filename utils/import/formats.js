@@ -5,11 +5,14 @@ import { ImportError } from './ImportError';
 // A format is recognized by its `columnNames`. `readRow(record, fileName)` returns the row's values,
 // with `yearText` and `dateText` still unparsed. No format reads a rating, a review or a private note.
 
-const SERIES_SUFFIX = /(?<=\S) ?\((?:[^()]|\([^()]*\))*#\d(?:[^()]|\([^()]*\))*\)$/;
+const FINAL_PARENTHESES = /(?<=\S) ?\((?:[^()]|\([^()]*\))*\)$/;
+// Bounds the backtracking of that pattern. Real titles are a fifth as long.
 const MAX_SERIES_SEARCH_LENGTH = 1000;
 
+/** Removes a suffix such as "(Powder Mage, #0.8)". */
 function removeSeries(title) {
-  return title.length > MAX_SERIES_SEARCH_LENGTH ? title : title.replace(SERIES_SUFFIX, '');
+  if (title.length > MAX_SERIES_SEARCH_LENGTH) return title;
+  return title.replace(FINAL_PARENTHESES, (suffix) => (/#\d/.test(suffix) ? '' : suffix));
 }
 
 function isBookRead(record) {

@@ -2,7 +2,7 @@ import { LIMITS } from '../../functions/shared/limits';
 import { IMPORT_LIMITS } from '../../functions/shared/schemas/importRequests';
 import { cleanLine, createDateParser, parseInteger, parseYear, shortenText } from './cellValues';
 import { FORMATS, parseLetterboxdId } from './formats';
-import { hasColumns, readTable, toRecord } from './readTable';
+import { createRecordReader, hasColumns, readTable } from './readTable';
 
 // Leaves room for the " (12)" of a list that is split.
 const LIST_TITLE_LENGTH = LIMITS.listTitle - 5;
@@ -43,10 +43,10 @@ function buildEntry({ yearText, dateText, ...values }, parseDate, report) {
   return { ...values, title, creatorNames, year, addedAt };
 }
 
-function getSkipReason({ record, isShifted }, values, seenIds) {
+function getSkipReason({ isShifted }, values, seenIds) {
   if (isShifted) return 'shifted-columns';
   if (values.title === '') return 'missing-title';
-  if ('book id' in record && values.externalId === null) return 'missing-id';
+  if (values.subtype === 'book' && values.externalId === null) return 'missing-id';
   return seenIds.has(values.externalId) ? 'repeated' : null;
 }
 
@@ -73,7 +73,9 @@ function readListDetails(preamble, fileName, report) {
     name,
     url,
     description = '',
-  } = headerIndex < 0 ? {} : toRecord(preamble[headerIndex], preamble[headerIndex + 1] ?? []);
+  } = headerIndex < 0
+    ? {}
+    : createRecordReader(preamble[headerIndex])(preamble[headerIndex + 1] ?? []);
   const baseName = fileName.replace(/^.*\/|\.csv$/gi, '');
   const fullTitle = cleanLine(name) || cleanLine(baseName) || 'Letterboxd list';
   const title = report.fitText(fullTitle, LIST_TITLE_LENGTH, 'title-shortened');

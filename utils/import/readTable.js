@@ -16,11 +16,13 @@ export function hasColumns(cells, columnNames) {
   return columnNames.every((name) => names.includes(name));
 }
 
-/** Returns an object from lower-case column name to cell text. */
-export function toRecord(header, cells) {
-  return Object.fromEntries(
-    header.map((name, index) => [toColumnName(name), cells[index]?.trim() ?? '']),
-  );
+/** Returns a function from a row's cells to an object keyed by lower-case column name. */
+export function createRecordReader(header) {
+  const names = header.map(toColumnName);
+  return (cells) =>
+    Object.fromEntries(
+      cells.slice(0, names.length).map((cell, index) => [names[index], cell.trim()]),
+    );
 }
 
 function decodeText(bytes, fileName) {
@@ -81,14 +83,17 @@ export function readTable(bytes, fileName, formats) {
   const allRows = parseRows(text, match.delimiter, fileName);
   const preamble = allRows.filter(({ rowNumber }) => rowNumber <= match.headerIndex);
   const [{ cells: header }, ...rowsBelow] = allRows.slice(preamble.length);
-  const dataRows = rowsBelow.filter(({ cells }) => !cells.every((cell, i) => cell === header[i]));
+  const dataRows = rowsBelow.filter(
+    ({ cells }) => !cells.every((cell, index) => cell === header[index]),
+  );
   assertRowCount(dataRows.length);
+  const readRecord = createRecordReader(header);
   return {
     format: match.format,
     preamble: preamble.map(({ cells }) => cells),
     rows: dataRows.map(({ rowNumber, cells }) => ({
       rowNumber,
-      record: toRecord(header, cells),
+      record: readRecord(cells),
       isShifted: !cells.slice(header.length).every(isBlank),
     })),
   };
