@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, renderHook, screen, waitFor } from '@testing-library/react-native';
 
+import { useUserSelection } from '../../hooks/people/useUserSelection';
 import { setFollowed } from '../../services/follows';
 import { deletePost } from '../../services/posts';
 import { setBlocked } from '../../services/safety';
@@ -67,6 +68,29 @@ describe('Compose', () => {
 
     expect(await screen.findByText(/^That isn’t possible any more/)).toBeOnTheScreen();
     expect(screen.getByLabelText('Note')).toHaveDisplayValue('Too late');
+  });
+
+  test('a new post shows on the Item detail that was already open', async () => {
+    const { ana } = await createFollowedPost();
+    await launchAppAs(ana);
+    await press('Open Solaris');
+    await press('Post');
+    await fillIn('Note', 'Mine too');
+
+    await press('Publish');
+    await screen.findByLabelText('Add a comment');
+    await press('Back');
+
+    await screen.findByRole('button', { name: 'Add to list' });
+    expect(await screen.findByText('Mine too')).toBeOnTheScreen();
+  });
+
+  test('the people picker refuses a choice past its limit', () => {
+    const { result } = renderHook(() => useUserSelection(['ana', 'ben'], 2));
+
+    act(() => result.current.toggleUser('cleo'));
+
+    expect(result.current).toMatchObject({ selectedIds: ['ana', 'ben'], isLimitExceeded: true });
   });
 
   test('an edit shows on Post detail and on the profile', async () => {

@@ -1,13 +1,12 @@
 import { doc, writeBatch } from 'firebase/firestore';
 
 import { EMULATOR_PROFILES } from '../../dev/emulators/profiles';
-import { getServerFirestore } from '../../dev/emulators/writeAsServer';
+import { getServerFirestore, writeAsServer } from '../../dev/emulators/writeAsServer';
 import { createComment } from '../../services/comments';
 import { createDocumentId } from '../../services/documents';
 import { setFollowed } from '../../services/follows';
 import { fetchPostPage } from '../../services/posts';
 import { addPost, createMember } from './members';
-import { waitForDocument } from './serverDocuments';
 
 /** Returns the new comment's id. */
 export async function addComment(member, postId, text = 'A comment') {
@@ -16,13 +15,21 @@ export async function addComment(member, postId, text = 'A comment') {
   return commentId;
 }
 
+/** Like `addPost`, and stores the follower's timeline entry without waiting for the trigger. */
+export async function addFeedPost(follower, author, fields) {
+  const postId = await addPost(author, fields);
+  await writeAsServer(EMULATOR_PROFILES.test, `users/${follower.userId}/timeline/${postId}`, {
+    authorId: author.userId,
+    createdAt: new Date(),
+  });
+  return postId;
+}
+
 /** Creates Ana, who follows Ben, and one post by Ben that has reached her feed. */
 export async function createFollowedPost(fields) {
   const [ana, ben] = await Promise.all([createMember('Ana'), createMember('Ben')]);
   await setFollowed(ana, ben.userId, true);
-  const postId = await addPost(ben, fields);
-  await waitForDocument(`users/${ana.userId}/timeline/${postId}`);
-  return { ana, ben, postId };
+  return { ana, ben, postId: await addFeedPost(ana, ben, fields) };
 }
 
 export async function fetchOwnPosts(member) {

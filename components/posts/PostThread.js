@@ -2,6 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { SPACING } from '../../constants/layout';
 import { useComments } from '../../hooks/comments/useComments';
+import { useEntity } from '../../hooks/useEntities';
 import { useRuntime } from '../../hooks/useRuntime';
 import CommentBar from '../comments/CommentBar';
 import CommentRow from '../comments/CommentRow';
@@ -37,14 +38,16 @@ export default function PostThread({ post, initialCommentId }) {
   const listRef = useRef(null);
   const inputRef = useRef(null);
   const scrollToRow = useScrollToRow(listRef, comments.rows, initialCommentId);
-  const [editedCommentId, setEditedCommentId] = useState(null);
+  const [chosenCommentId, setChosenCommentId] = useState(null);
+  const isChosenCommentDeleted = useEntity('comments', chosenCommentId)?.status === 'deleted';
+  const editedCommentId = isChosenCommentDeleted ? null : chosenCommentId;
 
   useEffect(() => {
     if (editedCommentId) inputRef.current.focus();
   }, [editedCommentId]);
 
   const renderRow = useCallback(
-    (commentId) => <CommentRow commentId={commentId} onEdit={setEditedCommentId} />,
+    (commentId) => <CommentRow commentId={commentId} onEdit={setChosenCommentId} />,
     [],
   );
 
@@ -80,7 +83,7 @@ export default function PostThread({ post, initialCommentId }) {
         postId={post.id}
         editedCommentId={editedCommentId}
         onCreated={showOwnComment}
-        onEditEnd={() => setEditedCommentId(null)}
+        onEditEnd={() => setChosenCommentId(null)}
       />
     </>
   );

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
@@ -11,6 +11,7 @@ import DebouncedSearchField from '../../components/search/DebouncedSearchField';
 import { UserRowSkeleton } from '../../components/states/Skeletons';
 import { GUTTER, SPACING } from '../../constants/layout';
 import { usePickerPeople } from '../../hooks/people/usePickerPeople';
+import { useUserSelection } from '../../hooks/people/useUserSelection';
 import { useScreenResult } from '../../hooks/useScreens';
 
 const NO_FOLLOWS = {
@@ -24,27 +25,12 @@ const NO_MATCHES = {
   message: 'Check the spelling, or try their handle.',
 };
 
-function useSelection(initialIds, maxCount) {
-  const [selection, setSelection] = useState({ selectedIds: initialIds });
-  const toggleUser = useCallback(
-    (userId) =>
-      setSelection(({ selectedIds }) => {
-        if (selectedIds.includes(userId))
-          return { selectedIds: selectedIds.filter((id) => id !== userId) };
-        if (selectedIds.length >= maxCount) return { selectedIds, isLimitExceeded: true };
-        return { selectedIds: [...selectedIds, userId] };
-      }),
-    [maxCount],
-  );
-  return { ...selection, toggleUser };
-}
-
 /** Finishes with an array of user ids; with `maxCount` 1, as soon as one is tapped. */
 export default function PeoplePickerScreen({ route }) {
   const { title, maxCount, selectedIds: initialIds = [], leadingIds = [] } = route.params;
   const isMultiple = maxCount > 1;
   const { finish } = useScreenResult();
-  const { selectedIds, isLimitExceeded, toggleUser } = useSelection(initialIds, maxCount);
+  const { selectedIds, isLimitExceeded, toggleUser } = useUserSelection(initialIds, maxCount);
   const [text, setText] = useState('');
   const people = usePickerPeople({ text, leadingIds: [...initialIds, ...leadingIds], selectedIds });
 
