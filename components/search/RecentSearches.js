@@ -8,13 +8,12 @@ export default function RecentSearches({ searches, onSelect, onClear }) {
   if (searches.length === 0) return null;
   return (
     <View>
-      <View style={styles.header}>
-        <SectionHeader title="Recent searches" action={{ title: 'Clear', onPress: onClear }} />
-      </View>
+      <SectionHeader title="Recent searches" action={{ title: 'Clear', onPress: onClear }} />
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
         contentContainerStyle={styles.chips}
       >
         {searches.map((search) => (
@@ -34,7 +33,7 @@ export default function RecentSearches({ searches, onSelect, onClear }) {
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: GUTTER, marginBottom: -SPACING.xs },
+  scroller: { marginHorizontal: -GUTTER, marginTop: -SPACING.xs },
   chips: { gap: SPACING.sm, paddingHorizontal: GUTTER },
   chip: { maxWidth: 220 },
 });
