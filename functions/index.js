@@ -35,14 +35,22 @@ function defineTrigger(document, handlerPath, options = {}, getContext) {
 }
 
 const getSignInContext = loadLazily('signIn/createSignInContext');
+const getMailContext = loadLazily('signIn/createMailContext');
 const getAuthContext = loadLazily('runtime/createAuthContext');
 const getPagesContext = () => ({ supportEmail: supportEmail.value() });
 
-const SIGN_IN = { secrets: [signInHmacKey, smtpPassword] };
 const LONG_RUNNING = { timeoutSeconds: 540, memory: '512MiB' };
 
-export const requestCode = defineCallable('signIn/requestCode', SIGN_IN, getSignInContext);
-export const verifyCode = defineCallable('signIn/verifyCode', SIGN_IN, getSignInContext);
+export const requestCode = defineCallable(
+  'signIn/requestCode',
+  { secrets: [signInHmacKey, smtpPassword] },
+  getMailContext,
+);
+export const verifyCode = defineCallable(
+  'signIn/verifyCode',
+  { secrets: [signInHmacKey] },
+  getSignInContext,
+);
 export const listPosts = defineCallable('posts/listPosts', { minInstances: listPostsMinInstances });
 export const listComments = defineCallable('comments/listComments');
 export const sendMessage = defineCallable('messages/sendMessage');

@@ -1,6 +1,7 @@
 import { getTimeline, loadFollowedPosts } from '../feed/timeline.js';
 import { parseRequest } from '../runtime/requests.js';
-import { listPostsSchema, POST_KINDS } from '../shared/schemas/postsRequests.js';
+import { POST_KINDS } from '../shared/postKinds.js';
+import { listPostsSchema } from '../shared/schemas/postsRequests.js';
 import { attachPostDetails } from './attachments.js';
 import { EMPTY_PAGE, loadPage } from './loadPage.js';
 import { buildAuthorQuery, buildItemQuery } from './postQueries.js';

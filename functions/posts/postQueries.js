@@ -1,6 +1,6 @@
 import { Filter } from 'firebase-admin/firestore';
 
-import { POST_KINDS } from '../shared/schemas/postsRequests.js';
+import { POST_KINDS } from '../shared/postKinds.js';
 
 // The audience is part of each query: dropping an addressed suggestion afterwards would reveal it
 // through a cursor or a short page.

@@ -1,25 +1,16 @@
 import { createAuthContext } from '../runtime/createAuthContext.js';
 import {
   codesPerIpHourlyLimit,
-  mailFrom,
   signInHmacKey,
   smsCountries,
   smsDailyLimit,
   smsGatewayTemplate,
-  smtpPassword,
-  smtpUrl,
 } from '../runtime/parameters.js';
-import { createMailer } from './createMailer.js';
 
 export function createSignInContext(context) {
   const gatewayTemplate = smsGatewayTemplate.value();
   return {
     ...createAuthContext(context),
-    mailer: createMailer({
-      smtpUrl: smtpUrl.value(),
-      password: smtpPassword.value(),
-      from: mailFrom.value(),
-    }),
     config: {
       hmacKey: signInHmacKey.value(),
       codesPerIpHourlyLimit: codesPerIpHourlyLimit.value(),

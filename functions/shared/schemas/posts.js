@@ -2,7 +2,7 @@ import * as z from 'zod';
 
 import { createTextSchema, idSchema } from '../fields.js';
 import { LIMITS } from '../limits.js';
-import { POST_KINDS } from './postsRequests.js';
+import { POST_KINDS } from '../postKinds.js';
 
 /** Drops what was entered for another kind, so that a hidden field is neither checked nor stored. */
 function selectFieldsOfKind({ kind, itemId, note, topic, isPublic, recipientIds }) {

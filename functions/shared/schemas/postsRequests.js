@@ -1,8 +1,8 @@
 import * as z from 'zod';
 
 import { idSchema } from '../fields.js';
+import { POST_KINDS } from '../postKinds.js';
 
-export const POST_KINDS = ['post', 'suggestion', 'request'];
 const SOURCES_WITH_ID = ['author', 'item', 'answers'];
 
 /** `{seconds}_{nanoseconds}_{id}` of the last document of the previous page. */

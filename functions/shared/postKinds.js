@@ -1,0 +1,1 @@
+export const POST_KINDS = ['post', 'suggestion', 'request'];
