@@ -3,6 +3,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import FormScrollView from '../../components/forms/FormScrollView';
 import ScreenFrame from '../../components/frame/ScreenFrame';
+import HeroOverscroll from '../../components/itemDetail/HeroOverscroll';
 import ItemOverview from '../../components/itemDetail/ItemOverview';
 import ItemTopBar, { useTopBarHeight } from '../../components/itemDetail/ItemTopBar';
 import PostCard from '../../components/posts/PostCard';
@@ -49,6 +50,7 @@ export default function ItemScreen({ route }) {
     Promise.all([posts.refresh(), queryClient.invalidateQueries({ queryKey: ['items'] })]);
   return (
     <View style={styles.page}>
+      <HeroOverscroll itemId={itemId} scrollOffset={scrollOffset} />
       <ItemTopBar item={item} scrollOffset={scrollOffset} />
       <PostList
         query={{ ...posts, refresh }}
