@@ -40,6 +40,7 @@ module.exports = {
   maxWorkers: 2,
   // Firestore's client keeps timers for about 45 s after it is terminated.
   forceExit: true,
+  globalSetup: '<rootDir>/__tests__/support/seedAppProject.js',
   globalTeardown: '<rootDir>/__tests__/support/checkAppIndexes.js',
   projects: [
     {

@@ -8,17 +8,10 @@ import { EMULATOR_PROFILES, LOOPBACK_HOST } from '../../dev/emulators/profiles';
 import { readInbox } from '../../dev/emulators/readInbox';
 import { fillIn, press } from '../support/app/gestures';
 import { createPhone, launchApp, launchAppAs } from '../support/app/phone';
+import { requestCodeByEmail } from '../support/app/signInGestures';
 import { createMember, createUniqueWord } from '../support/members';
 
 const EMPTY_FEED_TITLE = 'Follow people to fill your feed';
-
-async function requestCodeByEmail(address) {
-  await press('Continue with e-mail');
-  await fillIn('E-mail address', address);
-  await press('Send code');
-  await screen.findByText('Enter your code');
-  return (await readInbox(EMULATOR_PROFILES.test, address)).at(-1).code;
-}
 
 test('a new member signs in with the mailed code, sets up a profile and reaches the feed', async () => {
   const handle = createUniqueWord();

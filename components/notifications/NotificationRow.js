@@ -12,19 +12,33 @@ import Icon from '../Icon';
 import ItemThumbnail from '../items/ItemThumbnail';
 import Avatar from '../people/Avatar';
 import NamedSentence from '../people/NamedSentence';
+import { UserRowSkeleton } from '../states/Skeletons';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
 const COVER_WIDTH = 36;
 
+export function NotificationRowSkeleton() {
+  const styles = useStyles(createStyles);
+  return (
+    <View style={styles.row}>
+      <View style={styles.text}>
+        <UserRowSkeleton />
+      </View>
+    </View>
+  );
+}
+
 function NotificationRow({ notification, onOpen }) {
   const styles = useStyles(createStyles);
   const actor = useUser(notification.actorId);
   const item = useItem(notification.itemId);
+  if (!actor) return <NotificationRowSkeleton />;
+
   const isUnread = !notification.read;
   const phrase = describeNotification(notification);
   const age = formatAge(notification.createdAt);
-  const sentence = `${actor ? getDisplayName(actor) : 'Someone'} ${phrase}`;
+  const sentence = `${getDisplayName(actor)} ${phrase}`;
   return (
     <Touchable
       label={[sentence, item?.title, age, isUnread && 'unread'].filter(Boolean).join(', ')}
@@ -59,7 +73,6 @@ const createStyles = (palette) =>
       gap: SPACING.md,
       padding: SPACING.md,
       paddingLeft: SPACING.xl,
-      marginHorizontal: -SPACING.sm,
       borderRadius: RADIUS.card,
     },
     unreadRow: { backgroundColor: palette.surface, boxShadow: palette.cardShadow },

@@ -29,7 +29,7 @@ export default function DataSection() {
       <View>
         <SettingsRow
           icon="share-outline"
-          title="Export your data"
+          title="Export my data"
           description="A file of what you’ve added to Foyer"
           trailing={isPending ? <ActivityIndicator aria-hidden color={palette.link} /> : undefined}
           aria-busy={isPending}

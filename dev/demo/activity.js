@@ -218,3 +218,22 @@ export const DEMO_MESSAGES = [
   ['marta', 'ines', { itemId: 'invisible-cities' }],
   ['ines', 'marta', { text: 'Saved! See you at the concert?' }],
 ];
+
+export const DEMO_REPORTS = [
+  {
+    id: 'crusoe-report',
+    reporter: 'kofi',
+    targetType: 'post',
+    targetId: 'ren-crusoe',
+    reason: 'other',
+    details: 'Spoils the ending.',
+  },
+  {
+    id: 'roma-report',
+    reporter: 'tomas',
+    targetType: 'item',
+    targetId: 'roma',
+    reason: 'error',
+    details: 'There is no link to the film.',
+  },
+];

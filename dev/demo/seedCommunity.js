@@ -6,12 +6,15 @@ import { doc, getDoc } from 'firebase/firestore';
 import { getHandleId } from '../../functions/shared/ids';
 import { setFollowed } from '../../services/follows';
 import { createItem } from '../../services/items';
+import { appendListEntry } from '../../services/listEntries';
+import { createList } from '../../services/lists';
 import { createProfile } from '../../services/profiles';
+import { createReport } from '../../services/safety';
 import { callFunction } from '../../services/requests';
 import { setSaved } from '../../services/saves';
 import { setThanked } from '../../services/thanks';
 import { getServerFirestore, writeAsServer } from '../emulators/writeAsServer';
-import { DEMO_LISTS, DEMO_MESSAGES, DEMO_POSTS, DEMO_SAVES } from './activity';
+import { DEMO_LISTS, DEMO_MESSAGES, DEMO_POSTS, DEMO_REPORTS, DEMO_SAVES } from './activity';
 import { DEMO_ITEM_GROUPS } from './items';
 import { DEMO_MEMBERS, getDemoAddress } from './members';
 import { signInWithCode } from './signInWithCode';
@@ -71,23 +74,9 @@ async function seedPost(profile, members, demoPost) {
   }
 }
 
-async function seedList(profile, members, { id, owner, itemIds, ...fields }) {
-  await writeAsServer(profile, `lists/${id}`, {
-    ownerId: members[owner].userId,
-    visibility: 'public',
-    entryCount: itemIds.length,
-    lastChangedItemId: null,
-    createdAt: new Date(),
-    ...fields,
-  });
-  for (const [index, itemId] of itemIds.entries()) {
-    await writeAsServer(profile, `lists/${id}/entries/${itemId}`, {
-      listId: id,
-      itemId,
-      position: (index + 1) * 1024,
-      note: null,
-    });
-  }
+async function seedList(members, { id, owner, itemIds, ...fields }) {
+  await createList(members[owner], id, { visibility: 'public', ...fields });
+  for (const itemId of itemIds) await appendListEntry(members[owner], id, itemId);
 }
 
 export async function checkIsSeeded(profile) {
@@ -106,7 +95,7 @@ export async function seedCommunity(profile) {
   for (const [handle, itemIds] of Object.entries(DEMO_SAVES)) {
     for (const itemId of itemIds) await setSaved(members[handle], itemId, true);
   }
-  for (const list of DEMO_LISTS) await seedList(profile, members, list);
+  for (const list of DEMO_LISTS) await seedList(members, list);
   for (const [sender, recipient, content] of DEMO_MESSAGES) {
     await callFunction(members[sender], 'sendMessage', {
       messageId: randomUUID(),
@@ -114,5 +103,7 @@ export async function seedCommunity(profile) {
       ...content,
     });
   }
+  for (const { id, reporter, ...report } of DEMO_REPORTS)
+    await createReport(members[reporter], id, report);
   return members;
 }

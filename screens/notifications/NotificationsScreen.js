@@ -3,10 +3,11 @@ import { useRef } from 'react';
 
 import ScreenFrame from '../../components/frame/ScreenFrame';
 import IconButton from '../../components/IconButton';
-import NotificationRow from '../../components/notifications/NotificationRow';
+import NotificationRow, {
+  NotificationRowSkeleton,
+} from '../../components/notifications/NotificationRow';
 import PagedList from '../../components/PagedList';
 import OwnProfileButton from '../../components/people/OwnProfileButton';
-import { UserRowSkeleton } from '../../components/states/Skeletons';
 import { SPACING } from '../../constants/layout';
 import { useNotifications } from '../../hooks/notifications/useNotifications';
 import { useUnreadNotificationCount } from '../../hooks/notifications/useUnreadNotificationCount';
@@ -48,7 +49,7 @@ export default function NotificationsScreen({ navigation }) {
         query={notifications}
         listRef={listRef}
         renderRow={(row) => <NotificationRow notification={row} onOpen={openNotification} />}
-        RowSkeleton={UserRowSkeleton}
+        RowSkeleton={NotificationRowSkeleton}
         rowGap={SPACING.sm}
         empty={{
           icon: 'notifications-outline',
