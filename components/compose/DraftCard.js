@@ -7,14 +7,14 @@ import { LIMITS } from '../../functions/shared/limits';
 import { useOwnUser } from '../../hooks/useEntities';
 import Card from '../Card';
 import UserSummary from '../people/UserSummary';
-import Tag from '../Tag';
+import KindTag from '../posts/KindTag';
 import DraftTextField from './DraftTextField';
 import ItemField from './ItemField';
 
 /** The post's fields, laid out as its card will be. */
 export default function DraftCard({ control, kind, isItemLocked }) {
   const user = useOwnUser();
-  const { tag, notePlaceholder } = POST_KIND_LABELS[kind];
+  const { notePlaceholder } = POST_KIND_LABELS[kind];
   const isRequest = kind === 'request';
   const itemField = <ItemField control={control} isOptional={isRequest} isLocked={isItemLocked} />;
   return (
@@ -23,7 +23,7 @@ export default function DraftCard({ control, kind, isItemLocked }) {
         <View style={styles.author}>
           <UserSummary user={user} />
         </View>
-        {tag && <Tag {...tag} />}
+        <KindTag kind={kind} />
       </View>
       {isRequest ? (
         <DraftTextField

@@ -7,7 +7,7 @@ import Text from '../Text';
 /** A line that starts with a member's name in bold. A right-to-left name does not reverse it. */
 export default function NamedSentence({ user, style, children, ...props }) {
   return (
-    <Text style={[styles.sentence, style]} {...props}>
+    <Text style={[styles.line, children && styles.sentence, style]} {...props}>
       <Text color={user?.deletedAt ? 'textSecondary' : 'text'} style={styles.name}>
         {user ? isolateText(getDisplayName(user)) : 'Someone'}
       </Text>
@@ -18,6 +18,7 @@ export default function NamedSentence({ user, style, children, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  sentence: { writingDirection: 'ltr', textAlign: 'left' },
+  line: { textAlign: 'left' },
+  sentence: { writingDirection: 'ltr' },
   name: { fontWeight: '700' },
 });

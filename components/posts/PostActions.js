@@ -54,8 +54,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.sm,
+    columnGap: SPACING.xs,
     marginVertical: -SPACING.xs,
   },
-  itemActions: { flexDirection: 'row', marginLeft: 'auto', marginRight: -10 },
+  itemActions: { flexDirection: 'row', marginLeft: 'auto', marginRight: -SPACING.md },
 });

@@ -1,14 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/layout';
-import { POST_KIND_LABELS } from '../../constants/postKinds';
 import { useUser } from '../../hooks/useEntities';
 import { useOpenScreen } from '../../hooks/useScreens';
 import { formatAge } from '../../utils/dates';
 import UserSummary from '../people/UserSummary';
 import { UserRowSkeleton } from '../states/Skeletons';
-import Tag from '../Tag';
 import Touchable from '../Touchable';
+import KindTag from './KindTag';
 
 export default function PostAuthor({ post }) {
   const author = useUser(post.authorId);
@@ -16,7 +15,6 @@ export default function PostAuthor({ post }) {
   if (!author) return <UserRowSkeleton />;
 
   const detail = formatAge(post.createdAt) + (post.status === 'edited' ? ' · edited' : '');
-  const { tag } = POST_KIND_LABELS[post.kind];
   const summary = <UserSummary user={author} detail={detail} />;
   return (
     <View style={styles.row}>
@@ -32,7 +30,7 @@ export default function PostAuthor({ post }) {
           </Touchable>
         )}
       </View>
-      {tag && <Tag {...tag} />}
+      <KindTag kind={post.kind} />
     </View>
   );
 }
