@@ -1,18 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { fetchSavePage } from '../../services/saves';
 import { press } from '../support/app/gestures';
 import { launchAppAs } from '../support/app/phone';
-import { addPost, createMember } from '../support/members';
-import { waitUntil } from '../support/waitUntil';
-
-async function countSaves(member) {
-  return (await fetchSavePage(member, {})).rows.length;
-}
+import { addItem, addPost, createMember } from '../support/members';
+import { waitForSave, waitForUnsave } from '../support/saves';
 
 test('a saved item appears in Saved, and unsaving it brings back the empty state', async () => {
   const member = await createMember();
-  await addPost(member);
+  const itemId = await addItem(member);
+  await addPost(member, { itemId });
   await launchAppAs(member);
   await press('Saved');
   await screen.findByText('Nothing saved yet');
@@ -20,12 +16,12 @@ test('a saved item appears in Saved, and unsaving it brings back the empty state
 
   await press('Your profile');
   await press('Save Solaris');
-  await waitUntil(async () => (await countSaves(member)) === 1);
+  await waitForSave(member, itemId);
   await press('Back');
   await press('Saved');
   expect(await screen.findByRole('button', { name: 'Solaris, Book' })).toBeOnTheScreen();
 
   await press('Unsave Solaris');
   expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
-  await waitUntil(async () => (await countSaves(member)) === 0);
+  await waitForUnsave(member, itemId);
 });

@@ -6,9 +6,8 @@ import { setSaved } from '../../services/saves';
 import { fillIn, press } from '../support/app/gestures';
 import { dragEntry, expectEntryTitles, openOwnList } from '../support/app/listGestures';
 import { launchApp, launchAppAs } from '../support/app/phone';
-import { fetchEntryIds } from '../support/lists';
+import { fetchEntryIds, waitForEntry } from '../support/lists';
 import { addItem, createMember } from '../support/members';
-import { waitUntil } from '../support/waitUntil';
 
 const LIST_TITLE = 'Short and strange';
 const ITEM_TITLES = ['Invisible Cities', 'Pedro Páramo', 'Solaris'];
@@ -49,7 +48,7 @@ test('a private list keeps its dragged order after a restart, and is hidden from
 
   await dragEntry('Solaris', 0);
   await expectEntryTitles(REORDERED_TITLES);
-  await waitUntil(async () => (await fetchEntryIds(owner, listId))[0] === itemIds[2]);
+  await waitForEntry(listId, itemIds[2], ({ position }) => position < 0);
 
   await launchApp(phone);
   await openOwnList(LIST_TITLE);

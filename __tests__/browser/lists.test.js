@@ -4,6 +4,7 @@ import { EMULATOR_PROFILES } from '../../dev/emulators/profiles';
 import { writeAsServer } from '../../dev/emulators/writeAsServer';
 import { LIST_POSITION_STEP } from '../../functions/shared/lists';
 import { buildItem, buildList } from '../support/documents';
+import { waitForEntry } from '../support/lists';
 import { createUniqueWord } from '../support/members';
 import { waitForDocument } from '../support/serverDocuments';
 
@@ -82,7 +83,7 @@ test('an entry dragged to the top by touch is still there after a reload', async
   await openList(page);
 
   await dragByTouch(page, 'Solaris', 'Invisible Cities');
-  await waitForDocument(`lists/${listId}/entries/${listId}-2`, ({ position }) => position < 0);
+  await waitForEntry(listId, `${listId}-2`, ({ position }) => position < 0);
   await page.reload();
   await openList(page);
 

@@ -1,17 +1,20 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { EMULATOR_PROFILES } from '../../dev/emulators/profiles';
 import { writeAsServer } from '../../dev/emulators/writeAsServer';
 import { LIMITS } from '../../functions/shared/limits';
 import { setFollowed } from '../../services/follows';
-import { fetchListPage, updateList } from '../../services/lists';
-import { fetchSavePage, setSaved } from '../../services/saves';
+import { updateList } from '../../services/lists';
+import { setSaved } from '../../services/saves';
 import { fillIn, press } from '../support/app/gestures';
 import { expectEntryTitles, openOwnList } from '../support/app/listGestures';
 import { launchApp, launchAppAs } from '../support/app/phone';
-import { addList, fetchEntries, fetchEntryIds } from '../support/lists';
+import { addList, waitForEntry, waitForEntryCount } from '../support/lists';
 import { addItem, createMember } from '../support/members';
-import { waitUntil } from '../support/waitUntil';
+import { waitForSave, waitForUnsave } from '../support/saves';
+import { readDocument, waitForDocument } from '../support/serverDocuments';
 
 const LIST_TITLE = 'Short and strange';
 // Undo must stay on screen while the test waits for the server.
@@ -26,6 +29,7 @@ beforeEach(async () => {
 async function addSavedItem(fields) {
   const itemId = await addItem(member, fields);
   await setSaved(member, itemId, true);
+  await waitForSave(member, itemId);
   return itemId;
 }
 
@@ -58,19 +62,16 @@ describe('Saved', () => {
     await screen.findByText('Want to watch');
     await press('Watched: Roma', 'checkbox');
     await press('Unsave Roma');
-    await waitUntil(async () => (await fetchSavePage(member, {})).rows.length === 0);
+    await waitForUnsave(member, itemId);
 
     await press('Undo');
 
-    await waitUntil(
-      async () => (await fetchSavePage(member, { saveStatus: 'done' })).rows[0] === itemId,
-    );
+    expect(await waitForSave(member, itemId)).toMatchObject({ saveStatus: 'done' });
     expect(await screen.findByRole('checkbox', { name: 'Watched: Roma' })).toBeChecked();
   });
 
   test('a search narrows the grid', async () => {
     await Promise.all([addSavedItem({ title: 'Pedro Páramo' }), addSavedItem()]);
-    await waitUntil(async () => (await fetchSavePage(member, { text: 'pedro' })).rows.length > 0);
     await launchAppAs(member);
     await press('Saved');
     await press('Search');
@@ -103,13 +104,13 @@ describe('lists', () => {
 
     await selectEntryAction('D', 'Move to top');
     await selectEntryAction('B', 'Remove from list');
-    await waitUntil(async () => (await fetchEntries(member, listId)).length === 3);
+    await waitForEntryCount(listId, 3);
     await press('Back');
     await press('Back');
     await press('E, Book');
     await press('Add to list');
     await press(LIST_TITLE, 'checkbox');
-    await waitUntil(async () => (await fetchEntries(member, listId)).length === 4);
+    await waitForEntryCount(listId, 4);
     await launchApp(phone);
     await openOwnList(LIST_TITLE);
 
@@ -125,11 +126,13 @@ describe('lists', () => {
     await selectEntryAction('C', 'Move up');
 
     await expectEntryTitles([...'BCA']);
-    await waitUntil(async () => (await fetchEntryIds(member, listId))[2] === itemIds[0]);
+    await waitForDocument(`lists/${listId}`, ({ previewItemIds }) =>
+      isDeepStrictEqual(previewItemIds, [itemIds[1], itemIds[2], itemIds[0]]),
+    );
   });
 
   test('Undo brings back a removed entry with its note and its index', async () => {
-    const { listId } = await addList(member, { itemTitles: [...'AB'] });
+    const { listId, itemIds } = await addList(member, { itemTitles: [...'AB'] });
     await launchAppAs(member, LONG_TOAST);
     await openOwnList(LIST_TITLE);
     await selectEntryAction('A', 'Add a note');
@@ -138,12 +141,15 @@ describe('lists', () => {
     await screen.findByText('Start here');
     await selectEntryAction('A', 'Remove from list');
     await expectEntryTitles(['B']);
-    await waitUntil(async () => (await fetchEntries(member, listId)).length === 1);
+    await waitForEntryCount(listId, 1);
 
     await press('Undo');
 
     await expectEntryTitles([...'AB']);
-    await waitUntil(async () => (await fetchEntries(member, listId))[0].note === 'Start here');
+    expect(await waitForEntry(listId, itemIds[0])).toMatchObject({
+      position: 0,
+      note: 'Start here',
+    });
   });
 
   test('a list created from "Add to list" holds the item', async () => {
@@ -178,7 +184,7 @@ describe('lists', () => {
   });
 
   test('a deleted list leaves Lists', async () => {
-    await addList(member, { itemTitles: ['A'] });
+    const { listId } = await addList(member, { itemTitles: ['A'] });
     await launchAppAs(member);
     await openOwnList(LIST_TITLE);
 
@@ -188,7 +194,7 @@ describe('lists', () => {
 
     await screen.findByText('List deleted');
     expect(await screen.findByText('No lists yet')).toBeOnTheScreen();
-    expect((await fetchListPage(member, member.userId)).rows).toEqual([]);
+    expect(await readDocument(`lists/${listId}`)).toBeUndefined();
   });
 
   test('another member reads a public list until its owner makes it private', async () => {

@@ -1,10 +1,9 @@
-import { fetchDocument } from '../../services/documents';
 import { setListPositions } from '../../services/listEntries';
 import { fetchSavePage, restoreSave, setSaved, setSaveStatus } from '../../services/saves';
 import { planMove } from '../../utils/listOrder';
 import { addList, fetchEntries, fetchEntryIds } from '../support/lists';
 import { addItem, createMember } from '../support/members';
-import { waitUntil } from '../support/waitUntil';
+import { waitForSave } from '../support/saves';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
@@ -14,20 +13,11 @@ beforeEach(async () => {
   member = await createMember();
 });
 
-/** Saves a new item for each of `itemFields`, in order, and returns their ids. */
+/** Saves a new item for each of `itemFields`, in order, and returns their ids once indexed. */
 async function saveItems(itemFields) {
   const itemIds = await Promise.all(itemFields.map((fields) => addItem(member, fields)));
   for (const itemId of itemIds) await setSaved(member, itemId, true);
-  return itemIds;
-}
-
-async function saveIndexedItems(itemFields) {
-  const itemIds = await saveItems(itemFields);
-  for (const itemId of itemIds) {
-    await waitUntil(
-      async () => (await fetchDocument(member, `saves/${member.userId}_${itemId}`)).category,
-    );
-  }
+  for (const itemId of itemIds) await waitForSave(member, itemId);
   return itemIds;
 }
 
@@ -36,7 +26,7 @@ async function fetchSavedIds(filter = {}) {
 }
 
 test('Saved pages through every save once, newest first', async () => {
-  const itemIds = await saveIndexedItems(Array.from({ length: 32 }, () => ({})));
+  const itemIds = await saveItems(Array.from({ length: 32 }, () => ({})));
 
   const firstPage = await fetchSavePage(member, {});
   const lastPage = await fetchSavePage(member, {}, firstPage.nextCursor);
@@ -46,7 +36,7 @@ test('Saved pages through every save once, newest first', async () => {
 });
 
 test('the type, status and text filters of Saved combine', async () => {
-  const [novelId, filmId, otherNovelId] = await saveIndexedItems([
+  const [novelId, filmId, otherNovelId] = await saveItems([
     { title: 'Pedro Páramo' },
     { title: 'Pedro Páramo', subtype: 'movie' },
     { title: 'Solaris' },
@@ -68,7 +58,7 @@ test('saved events are listed by date, with running ones and without ended ones'
     startsAt: new Date(now + startDay * DAY_MS),
     endsAt: endDay ? new Date(now + endDay * DAY_MS) : null,
   });
-  const [soonId, laterId, runningId] = await saveIndexedItems([
+  const [soonId, laterId, runningId] = await saveItems([
     buildEvent(2),
     buildEvent(9, 12),
     buildEvent(-30, 30),

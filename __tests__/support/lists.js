@@ -1,10 +1,12 @@
 import { orderBy } from 'firebase/firestore';
 
 import { LIMITS } from '../../functions/shared/limits';
+import { LIST_POSITION_STEP } from '../../functions/shared/lists';
 import { createDocumentId, fetchPage } from '../../services/documents';
-import { appendListEntry } from '../../services/listEntries';
+import { addListEntry } from '../../services/listEntries';
 import { createList } from '../../services/lists';
 import { addItem } from './members';
+import { waitForDocument } from './serverDocuments';
 
 /** Creates a list with a new item for each of `itemTitles`. Returns `{ listId, itemIds }`. */
 export async function addList(member, { itemTitles = [], ...fields } = {}) {
@@ -12,7 +14,9 @@ export async function addList(member, { itemTitles = [], ...fields } = {}) {
   const list = { title: 'Short and strange', description: '', visibility: 'public', ...fields };
   await createList(member, listId, list);
   const itemIds = await Promise.all(itemTitles.map((title) => addItem(member, { title })));
-  for (const itemId of itemIds) await appendListEntry(member, listId, itemId);
+  for (const [index, id] of itemIds.entries()) {
+    await addListEntry(member, listId, { id, position: index * LIST_POSITION_STEP });
+  }
   return { listId, itemIds };
 }
 
@@ -24,4 +28,12 @@ export async function fetchEntries(member, listId) {
 
 export async function fetchEntryIds(member, listId) {
   return (await fetchEntries(member, listId)).map(({ id }) => id);
+}
+
+export function waitForEntry(listId, itemId, isExpected) {
+  return waitForDocument(`lists/${listId}/entries/${itemId}`, isExpected);
+}
+
+export function waitForEntryCount(listId, expectedCount) {
+  return waitForDocument(`lists/${listId}`, ({ entryCount }) => entryCount === expectedCount);
 }
