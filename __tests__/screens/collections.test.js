@@ -1,5 +1,3 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { EMULATOR_PROFILES } from '../../dev/emulators/profiles';
@@ -126,8 +124,10 @@ describe('lists', () => {
     await selectEntryAction('C', 'Move up');
 
     await expectEntryTitles([...'BCA']);
-    await waitForDocument(`lists/${listId}`, ({ previewItemIds }) =>
-      isDeepStrictEqual(previewItemIds, [itemIds[1], itemIds[2], itemIds[0]]),
+    const expectedIds = [itemIds[1], itemIds[2], itemIds[0]];
+    await waitForDocument(
+      `lists/${listId}`,
+      (list) => list.previewItemIds?.join() === expectedIds.join(),
     );
   });
 
