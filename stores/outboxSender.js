@@ -35,12 +35,23 @@ export function startOutboxSender({ backend, outbox, connectivity, session }) {
       await waitForDuration(backend.timeouts.outboxBackoff[attemptCount - 1]);
   }
 
+  async function deliverMessage(message) {
+    const storedMessage = await sendMessage(backend, { ...message, messageId: message.id });
+    if (!isStopped) outbox.confirmMessages([storedMessage]);
+  }
+
   async function attemptSend(message) {
+    let unsubscribe;
+    // A listener can confirm the message first; a stalled response must not then hold up the next.
+    const confirmation = new Promise((resolve) => {
+      unsubscribe = outbox.subscribe(({ messages }) => !messages.includes(message) && resolve());
+    });
     try {
-      const storedMessage = await sendMessage(backend, { ...message, messageId: message.id });
-      if (!isStopped) outbox.confirmMessages([storedMessage]);
+      await Promise.race([deliverMessage(message), confirmation]);
     } catch (error) {
       if (!isStopped) await recordFailure(message, error);
+    } finally {
+      unsubscribe();
     }
   }
 

@@ -92,6 +92,18 @@ test('lost responses give one message, one notification and the state sent', asy
   expect(notifications.rows).toHaveLength(1);
 });
 
+test('a stalled call does not hold up the queue once its message is confirmed', async () => {
+  const { timeouts } = runtime.backend;
+  await proxy.setFault('silent', ['functions']);
+  timeouts.request = timeouts.longRequest;
+  const [firstId] = ['one', 'two'].map(enqueueText);
+  timeouts.request = 50;
+
+  runtime.outbox.confirmMessages([{ id: firstId, sentAt: 1 }]);
+
+  expect(await waitForIdleOutbox(runtime)).toMatchObject([{ state: 'sent' }, { state: 'failed' }]);
+});
+
 test('a restart in the middle of a send neither loses nor repeats a message', async () => {
   ['one', 'two'].forEach(enqueueText);
   runtime.stop();
