@@ -9,6 +9,7 @@ import { useStyles } from '../../hooks/useTheme';
 import { formatThreadTime } from '../../utils/messages';
 import ListFooter from '../states/ListFooter';
 import MessageBubble from './MessageBubble';
+import MessageCell from './MessageCell';
 import { useMessageActions } from './useMessageActions';
 
 // The composer is a sibling of the list, so that it outlives the list's loading and empty states.
@@ -50,12 +51,6 @@ export default function MessageList({ thread }) {
     <MessageBubble {...metadata} isOwn={author.id === userId} actions={actions} />
   );
 
-  // A screen reader activates the library's wrapper of a message, not the controls inside it.
-  function handlePress({ metadata: { message } }) {
-    if (message.state === 'failed') actions.showOptions(message);
-    else actions.openAttachment(message);
-  }
-
   // The library's onEndReached ignores a scroll that reaches the very end.
   function handleScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }) {
     const isNearOldest = contentSize.height - contentOffset.y < 2 * layoutMeasurement.height;
@@ -72,10 +67,11 @@ export default function MessageList({ thread }) {
       customDateHeaderText={formatThreadTime}
       renderBubble={renderBubble}
       renderCustomMessage={renderMessage}
-      onMessagePress={handlePress}
+      onMessagePress={({ metadata }) => actions.activate(metadata.message)}
       onMessageLongPress={({ metadata }) => actions.showOptions(metadata.message)}
       flatListProps={{
         testID: 'thread',
+        CellRendererComponent: MessageCell,
         initialNumToRender: 15,
         contentContainerStyle: styles.content,
         keyboardShouldPersistTaps: 'handled',

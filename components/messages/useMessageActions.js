@@ -53,6 +53,11 @@ export function useMessageActions() {
       }
     }
 
-    return { retry, discard, openAttachment, showOptions };
+    function activate(message) {
+      if (message.state === 'failed') showOptions(message);
+      else openAttachment(message);
+    }
+
+    return { retry, discard, openAttachment, showOptions, activate };
   }, [userId, outbox, confirmAction, showMenu, openScreen]);
 }
