@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -29,10 +29,11 @@ export function useSessionRuntime(appProps) {
   const [appRuntime] = useState(() => createAppRuntime(appProps));
   const { backend, session, overlays } = appRuntime;
   const userId = useStore(session, (state) => state.userId);
-  const memberRuntime = useMemo(
-    () => (userId ? createMemberRuntime(appRuntime, userId) : null),
-    [appRuntime, userId],
-  );
+  const [memberRuntime, setMemberRuntime] = useState(null);
+  // State, not a memo: React may discard a memo, and with it the entities that screens show.
+  if ((memberRuntime?.userId ?? null) !== userId) {
+    setMemberRuntime(userId && createMemberRuntime(appRuntime, userId));
+  }
 
   useEffect(
     () =>
