@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { Agent } from 'node:http';
+
 import { configure } from '@testing-library/react-native';
 import NodeXMLHttpRequest from 'xhr2';
 
@@ -22,6 +24,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 200 }),
   };
 });
+
+// Aborting a finished xhr2 request destroys its socket, even one that the next request has reused.
+NodeXMLHttpRequest.nodejsSet({ httpAgent: new Agent({ keepAlive: false }) });
 
 // Firestore sends GET requests with an empty body, about which xhr2 warns.
 class XMLHttpRequest extends NodeXMLHttpRequest {
