@@ -1,7 +1,9 @@
-import { TZDate } from '@date-fns/tz';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
+// Not @date-fns/tz, which needs parts of Intl that Hermes lacks.
+import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
+import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -20,11 +22,14 @@ export function formatClockTime(time) {
   return format(time, 'HH:mm');
 }
 
+/** Rules cannot check a zone name, and a phone may not know a new one. */
+export function getKnownTimeZone(timeZone) {
+  return Number.isNaN(getTimezoneOffset(timeZone)) ? 'UTC' : timeZone;
+}
+
 /** Formats an instant as the clock at the venue shows it, wherever the viewer is. */
 export function formatVenueTime(time, timeZone, pattern) {
-  const venueTime = new TZDate(time, timeZone);
-  // Rules cannot check a zone name, and a phone may not know a new one.
-  return format(Number.isNaN(venueTime.getTime()) ? new TZDate(time, 'UTC') : venueTime, pattern);
+  return formatInTimeZone(time, getKnownTimeZone(timeZone), pattern);
 }
 
 export function formatYear(year) {

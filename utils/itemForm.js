@@ -1,11 +1,10 @@
-import { TZDate } from '@date-fns/tz';
 import * as z from 'zod';
 
 import { createTextSchema } from '../functions/shared/fields';
 import { SUBTYPES_BY_TYPE } from '../functions/shared/itemTypes';
 import { LIMITS } from '../functions/shared/limits';
 import { itemFieldsSchema, UNSET_ITEM_FIELDS } from '../functions/shared/schemas/item';
-import { formatVenueTime } from './dates';
+import { formatVenueTime, getKnownTimeZone } from './dates';
 import { parseCoordinate, parseLink, parseVenueTime, parseYear } from './itemInput';
 
 export const UNSET_DATE_TIME = { date: null, time: null };
@@ -23,7 +22,7 @@ function toDateTime(time, timeZone) {
 /** An event keeps its zone, so that an edit from elsewhere does not move it. */
 function getFormTimeZone(timeZone) {
   if (timeZone === null) return Intl.DateTimeFormat().resolvedOptions().timeZone;
-  return Number.isNaN(new TZDate(0, timeZone).getTime()) ? 'UTC' : timeZone;
+  return getKnownTimeZone(timeZone);
 }
 
 /** Returns the editor's values for a stored item, or for the `type` and `title` of a new one. */

@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 // Each parser returns null for blank input and NaN for unreadable input, which the schema refuses.
 
@@ -48,7 +48,5 @@ export function parseLink(text) {
 export function parseVenueTime({ date, time }, timeZone) {
   if (date === null && time === null) return null;
   if (date === null || time === null) return NaN;
-  const [year, month, day] = date.split('-').map(Number);
-  const [hours, minutes] = time.split(':').map(Number);
-  return new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime();
+  return fromZonedTime(`${date}T${time}`, timeZone).getTime();
 }

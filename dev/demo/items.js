@@ -1,12 +1,12 @@
-import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
-import { set } from 'date-fns/set';
+import { format } from 'date-fns/format';
+import { fromZonedTime } from 'date-fns-tz/fromZonedTime';
 
 const TIME_ZONE = 'Europe/Lisbon';
 
-function getVenueTime(dayOffset, hours) {
-  const day = addDays(TZDate.tz(TIME_ZONE), dayOffset);
-  return new Date(set(day, { hours, minutes: 0, seconds: 0, milliseconds: 0 }).getTime());
+function getVenueTime(dayOffset, clockTime) {
+  const day = format(addDays(Date.now(), dayOffset), 'yyyy-MM-dd');
+  return fromZonedTime(`${day}T${clockTime}`, TIME_ZONE);
 }
 
 const ARTIST_NAMES = {
@@ -120,8 +120,8 @@ export const DEMO_ITEM_GROUPS = [
       creatorIds: ['h-sato-trio'],
       venueId: 'customs-house',
       timeZone: TIME_ZONE,
-      startsAt: getVenueTime(12, 20),
-      endsAt: getVenueTime(12, 22),
+      startsAt: getVenueTime(12, '20:00'),
+      endsAt: getVenueTime(12, '22:00'),
     },
     {
       id: 'floating-world',
@@ -132,7 +132,8 @@ export const DEMO_ITEM_GROUPS = [
       venueId: 'customs-house',
       timeZone: TIME_ZONE,
       isAllDay: true,
-      startsAt: getVenueTime(20, 0),
+      startsAt: getVenueTime(20, '00:00'),
+      endsAt: getVenueTime(48, '23:59'),
     },
   ],
 ];
