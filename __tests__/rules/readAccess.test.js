@@ -62,7 +62,12 @@ const SHARED_QUERIES = Object.entries({
   'items by id': ['items', where(documentId(), 'in', ['item', 'missing'])],
   'items by term': ['items', where('searchTerms.so', '==', true), where('type', '==', 'work')],
   'items by title': ['items', where('subtype', '==', 'book'), orderBy('normalizedTitle')],
-  'items by creator': ['items', where('creatorIds', 'array-contains', 'artist-1'), orderBy('year')],
+  'items by creator': [
+    'items',
+    where('creatorIds', 'array-contains', 'artist-1'),
+    where('type', '==', 'work'),
+    orderBy('year'),
+  ],
   'events by venue': ['items', where('venueId', '==', 'place'), orderBy('startsAt')],
   'public lists': [
     'lists',

@@ -7,6 +7,7 @@ import { createDocumentId } from '../../services/documents';
 import { setFollowed } from '../../services/follows';
 import { fetchPostPage } from '../../services/posts';
 import { addPost, createMember } from './members';
+import { waitForDocument } from './serverDocuments';
 
 /** Returns the new comment's id. */
 export async function addComment(member, postId, text = 'A comment') {
@@ -29,6 +30,8 @@ export async function addFeedPost(follower, author, fields) {
 export async function createFollowedPost(fields) {
   const [ana, ben] = await Promise.all([createMember('Ana'), createMember('Ben')]);
   await setFollowed(ana, ben.userId, true);
+  // A later stamp would reload the feed in the middle of a test.
+  await waitForDocument(`accounts/${ana.userId}`, (account) => account.timelineUpdatedAt);
   return { ana, ben, postId: await addFeedPost(ana, ben, fields) };
 }
 

@@ -8,6 +8,8 @@ export const EMULATOR_PROFILES = {
   },
   test: {
     projectId: 'demo-foyer-test',
+    // On 2 cores, Java's optimizing compiler and concurrent collector cost more than they save.
+    javaOptions: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC -Xms1g',
     host: '127.0.0.1',
     ports: {
       auth: 19099,

@@ -9,7 +9,10 @@ async function runWithEmulators([profileName, ...commandWords]) {
   const command = commandWords.map((word) => JSON.stringify(word)).join(' ');
   const stopInbox = await startInbox(profile);
   const args = ['emulators:exec', ...configureEmulators(profile), command];
-  process.exitCode = await runCommand('firebase', args, EMULATOR_ENVIRONMENT);
+  process.exitCode = await runCommand('firebase', args, {
+    ...EMULATOR_ENVIRONMENT,
+    JAVA_TOOL_OPTIONS: profile.javaOptions,
+  });
   stopInbox();
 }
 

@@ -73,7 +73,7 @@ async function tourExplore({ press, fillIn, inspect }) {
   await press('Event', 'radio');
   await inspect('event-editor', 'All day');
   await press('Place', 'radio');
-  await inspect('place-editor', 'Address (optional)');
+  await inspect('place-editor', 'Such as 38.7223');
 }
 
 async function tourInbox({ press, inspect }) {
@@ -141,7 +141,7 @@ async function tourSettings({ press, inspect }) {
   await press('Reports');
   await inspect('reports', 'Dismiss');
   await press(/^Suspend @/);
-  await inspect('suspend-member', 'Reason');
+  await inspect('suspend-member', 'Suspend member');
 }
 
 export const MEMBER_TOURS = {
