@@ -1,12 +1,3 @@
-const { getSentryExpoConfig } = require('@sentry/react-native/metro');
+const { createMetroConfig } = require('./metro.shared.config');
 
-// Adds the debug ids that match a crash to its source map, and leaves out the browser's replay.
-const config = getSentryExpoConfig(__dirname, { includeWebReplay: false });
-const resolveWithSentry = config.resolver.resolveRequest;
-
-// Takes each package's CommonJS build, as Jest does. Otherwise a package that one module imports and
-// another requires, such as react-hook-form, is bundled twice.
-config.resolver.resolveRequest = (context, moduleName, platform) =>
-  resolveWithSentry({ ...context, isESMImport: false }, moduleName, platform);
-
-module.exports = config;
+module.exports = createMetroConfig(__dirname);

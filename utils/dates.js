@@ -2,8 +2,8 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 // Not @date-fns/tz, which needs parts of Intl that Hermes lacks.
-import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
+import { toZonedTime } from 'date-fns-tz/toZonedTime';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -29,7 +29,8 @@ export function getKnownTimeZone(timeZone) {
 
 /** Formats an instant as the clock at the venue shows it, wherever the viewer is. */
 export function formatVenueTime(time, timeZone, pattern) {
-  return formatInTimeZone(time, getKnownTimeZone(timeZone), pattern);
+  // The library's formatInTimeZone would bundle all of date-fns.
+  return format(toZonedTime(time, getKnownTimeZone(timeZone)), pattern);
 }
 
 export function formatYear(year) {

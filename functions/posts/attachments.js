@@ -23,10 +23,12 @@ export async function attachThanks({ firestore }, viewerId, targets) {
   return targets.map((target) => ({ ...target, isThanked: thankedIds.has(target.id) }));
 }
 
-/** Loads profiles. A deleted member is `{ id, deletedAt }`. */
+/** Loads profiles, less what only Edit profile shows. A deleted member is `{ id, deletedAt }`. */
 export async function loadUsers({ firestore }, userIds) {
   const users = await loadDocuments(firestore, 'users', userIds);
-  return users.map((user) => (user.deletedAt ? { id: user.id, deletedAt: user.deletedAt } : user));
+  return users.map(({ photoUrl, createdAt, ...user }) =>
+    user.deletedAt ? { id: user.id, deletedAt: user.deletedAt } : user,
+  );
 }
 
 /** Loads items with `isSaved`, and without the fields that only queries use. */
