@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createInterface } from 'node:readline';
 
 const POLL_INTERVAL_MS = 250;
 
@@ -11,16 +12,27 @@ export const EXPO_ENVIRONMENT = {
   BROWSER: 'none',
 };
 
+// The Functions SDK logs this for every call, which would bury sign-in codes and test results.
+const CALL_LOG_TEXT = 'Callable request verification passed';
+
+function spawnCommand(command, args, environment, options) {
+  const child = spawn(command, args, {
+    stdio: ['ignore', 'pipe', 'inherit'],
+    env: { ...process.env, ...environment },
+    ...options,
+  });
+  createInterface({ input: child.stdout }).on('line', (line) => {
+    if (!line.includes(CALL_LOG_TEXT)) console.log(line);
+  });
+  return child;
+}
+
 /**
  * Starts a command in its own process group, so that it gets one interrupt, from `stop`: a second
  * one would make the Firebase CLI quit before it has saved its data.
  */
 export function startProcess(command, args, environment) {
-  const child = spawn(command, args, {
-    detached: true,
-    stdio: ['ignore', 'inherit', 'inherit'],
-    env: { ...process.env, ...environment },
-  });
+  const child = spawnCommand(command, args, environment, { detached: true });
   let isRunning = true;
   const exit = once(child, 'exit')
     .catch((error) => console.error(`Cannot run ${command}: ${error.message}. See the README.`))
@@ -45,7 +57,7 @@ export function startProcess(command, args, environment) {
 
 /** Runs a command in the foreground and returns its exit code. */
 export async function runCommand(command, args, environment) {
-  const child = spawn(command, args, { stdio: 'inherit', env: { ...process.env, ...environment } });
+  const child = spawnCommand(command, args, environment);
   const [exitCode] = await once(child, 'exit');
   return exitCode ?? 1;
 }

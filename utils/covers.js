@@ -1,7 +1,7 @@
 import { COVER_PALETTES } from '../constants/colors';
 
 /** Reordering changes every cover. */
-export const MOTIF_NAMES = [
+const MOTIF_NAMES = [
   'discs',
   'arch',
   'waves',

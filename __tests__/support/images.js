@@ -7,7 +7,7 @@ export function buildJpegBytes(byteCount = 2000) {
   return bytes;
 }
 
-export function toDataUri(bytes) {
+function toDataUri(bytes) {
   return `data:image/jpeg;base64,${bytes.toString('base64')}`;
 }
 

@@ -4,7 +4,7 @@ import { toPlainDocument } from '../shared/documents.js';
 const POPULAR_PERIOD_MS = 7 * DAY_MS;
 
 /** Every query has one of these limits, so the reads do not grow with the community. */
-export const CANDIDATE_LIMITS = {
+const CANDIDATE_LIMITS = {
   posts: 200,
   events: 3,
   requests: 20,

@@ -13,7 +13,7 @@ export const handleSchema = z
   .min(LIMITS.handleMin, `Use at least ${LIMITS.handleMin} characters.`)
   .max(LIMITS.handleMax, `Use ${LIMITS.handleMax} characters or fewer.`);
 
-export const displayNameSchema = createTextSchema(LIMITS.displayName, 'Enter your name.');
+const displayNameSchema = createTextSchema(LIMITS.displayName, 'Enter your name.');
 
 const photoSchema = z.object({ url: z.string(), thumbnailUrl: z.string().nullable() }).nullable();
 
