@@ -3,12 +3,13 @@ import { screen } from '@testing-library/react-native';
 import { fillIn, press } from '../support/app/gestures';
 import { launchAppAs } from '../support/app/phone';
 import { openNotification, pickItem } from '../support/app/postGestures';
-import { addItem, createMember, createUniqueWord } from '../support/members';
+import { addIndexedItem } from '../support/indexedItems';
+import { createMember, createUniqueWord } from '../support/members';
 
 test('a suggestion notifies its recipient, and the notification opens the post', async () => {
   const [ana, ben] = await Promise.all([createMember('Ana'), createMember('Ben')]);
   const title = createUniqueWord();
-  await addItem(ana, { title });
+  await addIndexedItem(ana, { title });
   await launchAppAs(ana);
 
   await press('Compose');

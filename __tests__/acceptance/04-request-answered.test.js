@@ -4,12 +4,13 @@ import { fillIn, press } from '../support/app/gestures';
 import { launchAppAs } from '../support/app/phone';
 import { openPost, pickItem } from '../support/app/postGestures';
 import { createFollowedPost } from '../support/exchange';
-import { addItem, createUniqueWord } from '../support/members';
+import { addIndexedItem } from '../support/indexedItems';
+import { createUniqueWord } from '../support/members';
 
 test('an answer appears under the request, and the asker is notified', async () => {
   const { ana, ben } = await createFollowedPost({ kind: 'request', note: 'Something slow?' });
   const title = createUniqueWord();
-  await addItem(ana, { title });
+  await addIndexedItem(ana, { title });
   await launchAppAs(ana);
 
   await openPost('Something slow?');

@@ -8,7 +8,8 @@ import { fillIn, press, scrollToEnd } from '../support/app/gestures';
 import { launchAppAs } from '../support/app/phone';
 import { openNotification, openPost, pickItem } from '../support/app/postGestures';
 import { createFollowedPost, fetchOwnPosts, storeNotifications } from '../support/exchange';
-import { addItem, addPost, createMember, createUniqueWord } from '../support/members';
+import { addIndexedItem } from '../support/indexedItems';
+import { addPost, createMember, createUniqueWord } from '../support/members';
 
 async function openCompose() {
   const member = await createMember();
@@ -56,7 +57,7 @@ describe('Compose', () => {
   test('keeps the draft when the server refuses it', async () => {
     const { ana, ben, postId } = await createFollowedPost({ kind: 'request' });
     const title = createUniqueWord();
-    await addItem(ana, { title });
+    await addIndexedItem(ana, { title });
     await launchAppAs(ana);
     await openPost();
     await press('Suggest something');

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+// First, so that after a test the app closes before its proxy does.
+import { launchAppAs } from './phone';
 import { SHORT_BACKOFFS, startTestProxy } from '../faults';
 import { waitUntil } from '../waitUntil';
-import { launchAppAs } from './phone';
 
 export const MESSAGES_BANNER = 'Offline — messages will send when reconnected';
 

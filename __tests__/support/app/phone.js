@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { render, screen } from '@testing-library/react-native';
 import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
+import { doc, getDocFromServer } from 'firebase/firestore';
 
 import { createHttpMediaStore } from '../../../adapters/httpMediaStore';
 import { createSecureStorage } from '../../../adapters/secureStorage';
@@ -11,6 +12,7 @@ import { connectToEmulators } from '../../../dev/emulators/connectToEmulators';
 import { EMULATOR_PROFILES } from '../../../dev/emulators/profiles';
 import { signInAs } from '../../../dev/emulators/signInAsTestMember';
 import { fetchBytes } from '../../../dev/media/fetchBytes';
+import { rejectAfterTimeout } from '../../../services/requests';
 import { createRecordingSharing } from '../fileAdapters';
 import { TEST_TIMEOUTS } from '../members';
 import {
@@ -19,7 +21,18 @@ import {
   createMemoryStorage,
 } from '../memoryAdapters';
 
+const FLUSH_TIMEOUT_MS = 2_000;
+
 let runningApp = null;
+
+/**
+ * The emulator keeps the listeners of a closed client and runs their queries on every later write.
+ * The rules refuse this read, and that answer follows the removals on the same stream.
+ */
+function flushListenerRemovals({ firestore }) {
+  const request = getDocFromServer(doc(firestore, 'unreadable/document'));
+  return rejectAfterTimeout(request, FLUSH_TIMEOUT_MS).catch(() => {});
+}
 
 /** Ends the app as the operating system would: only what is in the phone's storage survives. */
 export async function closeApp() {
@@ -27,6 +40,7 @@ export async function closeApp() {
   const { view, firebase } = runningApp;
   runningApp = null;
   view.unmount();
+  await flushListenerRemovals(firebase);
   await deleteApp(firebase.app);
 }
 
