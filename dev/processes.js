@@ -58,6 +58,8 @@ export function startProcess(command, args, environment) {
 /** Runs a command in the foreground and returns its exit code. */
 export async function runCommand(command, args, environment) {
   const child = spawnCommand(command, args, environment);
+  // Ctrl-C reaches the command too, which needs its output pipe until it has shut down.
+  process.on('SIGINT', () => {});
   const [exitCode] = await once(child, 'exit');
   return exitCode ?? 1;
 }
