@@ -9,7 +9,7 @@ import { MEMBER_TOURS } from '../tours/memberTours';
 import { tourMainLists, tourSignIn } from '../tours/stateTours';
 
 const profile = EMULATOR_PROFILES.test;
-const { PREVIEW_URL } = process.env;
+const PREVIEW_URL = process.env.PREVIEW_URL;
 const SERVER_URL_PATTERN = new RegExp(`:(${profile.ports.functions}|${profile.ports.firestore})/`);
 const CALLABLE_URL_PATTERN = new RegExp(`:${profile.ports.functions}/`);
 const SERVER_FAULT = {
