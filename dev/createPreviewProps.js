@@ -8,12 +8,12 @@ import { connectToEmulators } from './emulators/connectToEmulators';
 import { fetchBytes } from './media/fetchBytes';
 
 // NetInfo misses the browser's online and offline events where `navigator.connection` exists.
+// Only changes are reported, since a computer without a network still reaches its emulators.
 const networkState = {
   subscribe(onChange) {
     const reportState = () => onChange(navigator.onLine);
     const eventNames = ['online', 'offline'];
     eventNames.forEach((name) => window.addEventListener(name, reportState));
-    reportState();
     return () => eventNames.forEach((name) => window.removeEventListener(name, reportState));
   },
 };
