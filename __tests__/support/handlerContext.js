@@ -16,19 +16,33 @@ function createClock() {
   };
 }
 
+function clearProject(projectId) {
+  const projectPath = `emulator/v1/projects/${projectId}`;
+  const urls = [
+    `http://${process.env.FIRESTORE_EMULATOR_HOST}/${projectPath}/databases/(default)/documents`,
+    `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/${projectPath}/accounts`,
+  ];
+  const options = {
+    method: 'DELETE',
+    headers: { authorization: 'Bearer owner', connection: 'close' },
+  };
+  return Promise.all(urls.map((url) => fetch(url, options)));
+}
+
 /**
- * Call at the top of a test file. Before each test, the returned object is given an empty project
- * in which no trigger fires: `{ projectId, firestore, auth, clock }`.
+ * Call at the top of a test file. In each test, the returned object holds an empty project in
+ * which no trigger fires: `{ projectId, firestore, auth, clock }`.
  */
 export function setUpHandlerContext() {
-  const context = {};
+  // One project for each file, because the emulator compiles the rules for each new one.
+  const projectId = `demo-${randomUUID().slice(0, 18)}`;
+  const context = { projectId };
   let app;
 
-  beforeEach(() => {
-    const projectId = `demo-${randomUUID().slice(0, 18)}`;
+  beforeEach(async () => {
+    await clearProject(projectId);
     app = initializeApp({ projectId }, projectId);
     Object.assign(context, {
-      projectId,
       firestore: getFirestore(app),
       auth: getAuth(app),
       clock: createClock(),
@@ -38,7 +52,7 @@ export function setUpHandlerContext() {
   afterEach(async () => {
     await context.firestore.terminate();
     await deleteApp(app);
-    await expectQueriesToBeIndexed(context.projectId);
+    await expectQueriesToBeIndexed(projectId);
   });
 
   return context;
