@@ -28,6 +28,13 @@ export function getCoverDesign(id) {
   };
 }
 
+// The first palette is too close to the dark theme's surfaces to serve as a plain disc.
+const AVATAR_PALETTES = COVER_PALETTES.slice(1);
+
+export function getAvatarPalette(userId) {
+  return AVATAR_PALETTES[hashText(userId) % AVATAR_PALETTES.length];
+}
+
 const SERIF_CHARACTER_WIDTH_EM = 0.62;
 
 /** Returns a font size of up to `maxSize` at which the title's longest word fits `lineWidth`. */

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AVATAR_SIZE } from '../../constants/layout';
 import { usePalette } from '../../hooks/useTheme';
-import { getCoverDesign } from '../../utils/covers';
+import { getAvatarPalette } from '../../utils/covers';
 import { getInitial } from '../../utils/userLabels';
 import FadeInImage from '../FadeInImage';
 import Icon from '../Icon';
@@ -12,7 +12,7 @@ import Text from '../Text';
 export default function Avatar({ user, size = AVATAR_SIZE.medium }) {
   const palette = usePalette();
   const initial = getInitial(user?.displayName ?? '');
-  const colors = initial ? getCoverDesign(user.id).palette : { background: palette.tint };
+  const colors = initial ? getAvatarPalette(user.id) : { background: palette.tint };
   const imageUrl =
     size > AVATAR_SIZE.large ? user?.photoUrl : (user?.thumbnailUrl ?? user?.photoUrl);
   return (
