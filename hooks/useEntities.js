@@ -19,9 +19,11 @@ export function useLoadWhenMissing(source, id, isMissing) {
   }, [loadEntity, source, id, isMissing, isOffline]);
 }
 
+/** A copy from the cache file is shown and reloaded, since it may have been renamed or deleted. */
 function useLoadedEntity(kind, id) {
+  const { entities } = useRuntime();
   const entity = useEntity(kind, id);
-  useLoadWhenMissing(kind, id, entity === undefined);
+  useLoadWhenMissing(kind, id, entity === undefined || entities.isRestored(kind, id));
   return entity;
 }
 

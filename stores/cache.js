@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { ENTITY_KINDS } from './entities';
+import { getEntityIds } from './entities';
 import { createPersistedStore } from './persistence';
 
 // A UTF-16 unit takes at most 3 bytes of UTF-8, which keeps the file under 1 MB.
@@ -20,10 +20,6 @@ const schema = z.object({
 
 const hasRows = (list) => list.rows.length > 0;
 
-export function getEntityIds(source) {
-  return ENTITY_KINDS.flatMap((kind) => (source[kind] ?? []).map(({ id }) => [kind, id]));
-}
-
 /**
  * Keeps the first rows of chosen lists, with the entities that they show, for offline use and
  * start-up. When the file is full, pinned lists outlast the rest, and recent ones the older.
@@ -34,7 +30,7 @@ export function createCache({ fileStorage, userId, entities, writeDelayMs }) {
     () => ({ lists: [] }),
   );
   let lists = file.getState().lists.map(({ entities: storedEntities, ...list }) => {
-    entities.mergeEntities(storedEntities);
+    entities.restoreEntities(storedEntities);
     return { ...list, entityIds: getEntityIds(storedEntities) };
   });
   let writeTimer = null;

@@ -1,15 +1,21 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { createStore } from 'zustand/vanilla';
 
-export const ENTITY_KINDS = ['users', 'items', 'posts', 'comments', 'lists'];
+const ENTITY_KINDS = ['users', 'items', 'posts', 'comments', 'lists'];
 
 // Counters lag behind writes, and a response can be older than a write that it arrives after.
 const STALE_VALUE_WINDOW_MS = 10_000;
+
+/** Returns the `[kind, id]` pairs of an object with arrays named after ENTITY_KINDS. */
+export function getEntityIds(source) {
+  return ENTITY_KINDS.flatMap((kind) => (source[kind] ?? []).map(({ id }) => [kind, id]));
+}
 
 /** Holds one copy of each document by kind and id, so a change shows on every screen at once. */
 export function createEntityStore() {
   const store = createStore(() => Object.fromEntries(ENTITY_KINDS.map((kind) => [kind, {}])));
   const localChanges = new Map();
+  const restoredKeys = new Set();
 
   function getEntity(kind, id) {
     return store.getState()[kind][id];
@@ -46,12 +52,19 @@ export function createEntityStore() {
 
   /** Stores server data: any object with arrays named after ENTITY_KINDS. */
   function mergeEntities(source) {
+    getEntityIds(source).forEach((pair) => restoredKeys.delete(pair.join('/')));
     applyUpdates(
       ENTITY_KINDS.map((kind) => [
         kind,
         (source[kind] ?? []).map((entity) => omitStaleFields(kind, entity)),
       ]),
     );
+  }
+
+  /** Stores the cache file's data, which counts as restored until the server sends it again. */
+  function restoreEntities(source) {
+    mergeEntities(source);
+    getEntityIds(source).forEach((pair) => restoredKeys.add(pair.join('/')));
   }
 
   /** Stores a local change. For a short time, server data with the replaced values is ignored. */
@@ -65,5 +78,12 @@ export function createEntityStore() {
     applyUpdates([[kind, [{ ...fields, id }]]]);
   }
 
-  return { ...store, getEntity, mergeEntities, patchEntity };
+  return {
+    ...store,
+    getEntity,
+    isRestored: (kind, id) => restoredKeys.has(`${kind}/${id}`),
+    mergeEntities,
+    restoreEntities,
+    patchEntity,
+  };
 }

@@ -11,14 +11,14 @@ import EmptyState from '../../components/states/EmptyState';
 import Notice from '../../components/states/Notice';
 import { GUTTER, SPACING } from '../../constants/layout';
 import { useBlockedUserIds } from '../../hooks/useAccount';
-import { useUser } from '../../hooks/useEntities';
+import { useLiveEntity } from '../../hooks/useLiveEntity';
 import { MESSAGES_OFFLINE_TEXT, REFUSAL_MESSAGES } from '../../utils/messages';
 
 export default function ThreadScreen({ route }) {
   const { userId } = route.params;
   const { bottom } = useSafeAreaInsets();
   const isBlocked = useBlockedUserIds().has(userId);
-  const isDeleted = Boolean(useUser(userId)?.deletedAt);
+  const isDeleted = Boolean(useLiveEntity('users', userId).entity?.deletedAt);
 
   const footer = isDeleted ? (
     <Notice
