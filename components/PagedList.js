@@ -1,42 +1,17 @@
 import { FlashList } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState } from 'react';
-import { RefreshControl, StyleSheet, View } from 'react-native';
+import { useCallback, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { GUTTER, SPACING } from '../constants/layout';
 import { useBottomInset } from '../hooks/useBottomInset';
-import { useIsOffline } from '../hooks/useConnectivity';
-import { usePalette } from '../hooks/useTheme';
 import EmptyState from './states/EmptyState';
 import ListFooter from './states/ListFooter';
 import QueryState from './states/QueryState';
+import { usePullToRefresh } from './usePullToRefresh';
 
 const SKELETON_ROW_INDEXES = [0, 1, 2, 3];
 const END_MESSAGE_MIN_ROWS = 6;
 const getRowKey = (row) => row.id ?? row;
-
-function usePullToRefresh(refresh) {
-  const palette = usePalette();
-  const isOffline = useIsOffline();
-  const [isRefreshing, setIsRefreshing] = useState(false);
-
-  async function handleRefresh() {
-    setIsRefreshing(true);
-    if (!isOffline) await refresh();
-    setIsRefreshing(false);
-  }
-
-  return (
-    refresh && (
-      <RefreshControl
-        refreshing={isRefreshing}
-        tintColor={palette.link}
-        colors={[palette.link]}
-        progressBackgroundColor={palette.surface}
-        onRefresh={handleRefresh}
-      />
-    )
-  );
-}
 
 /** FlashList reports the end once, so a report that comes during a load is kept until it ends. */
 function useLoadAtEnd({ rows, status, hasMore, isFetching, error, loadMore }) {

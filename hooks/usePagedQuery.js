@@ -1,7 +1,7 @@
 import { hashKey, useInfiniteQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo } from 'react';
 
-import { getEntityIds } from '../stores/cache';
+import { getEntityIds } from '../stores/entities';
 import { useIsOffline } from './useConnectivity';
 import { useRuntime } from './useRuntime';
 import { getQueryStatus } from './useServerQuery';
@@ -60,7 +60,7 @@ export function usePagedQuery({
     // A request in flight may predate the change that prompted this refresh.
     await queryClient.cancelQueries(filter);
     queryClient.setQueriesData(filter, keepFirstPage);
-    await refetch();
+    return refetch();
   }, [queryClient, key, refetch]);
 
   const loadMore = useCallback(() => {

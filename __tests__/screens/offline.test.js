@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import Toast from '../../components/overlays/Toast';
+import { deleteAccount } from '../../services/profiles';
 import { setFollowed } from '../../services/follows';
+import { fetchPostPage } from '../../services/posts';
 import { setSaved } from '../../services/saves';
 import {
   launchAppBehindProxy,
@@ -115,4 +118,25 @@ test('signing out with an unsent message asks first, and leaves the next member 
   expect(await screen.findByText('Follow people to fill your feed')).toBeOnTheScreen();
   expect([...phone.adapters.fileStorage.files.keys()].join()).not.toContain(ana.userId);
   expect(await fetchThreadTexts(ben, ana)).toEqual(['Are you coming?']);
+});
+
+test('a failed pull-to-refresh says so, and keeps the cards', async () => {
+  await proxy.setFault('refused', ['functions']);
+
+  await screen.getByTestId('feed').props.refreshControl.props.onRefresh();
+
+  const toast = await waitUntil(() => screen.UNSAFE_queryByType(Toast));
+  expect(toast.props.message).toMatch(/^Foyer can’t be reached/);
+  expect(screen.getByText(NOTE)).toBeOnTheScreen();
+});
+
+test('a cached name gives way to "deleted user" after a restart', async () => {
+  await closeApp();
+  await deleteAccount(ben);
+  await waitUntil(async () => (await fetchPostPage(ana, { source: 'feed' })).rows.length === 0);
+
+  await launchApp(phone);
+  await press(/^Messages/, 'tab');
+
+  expect(await screen.findByRole('button', { name: /^deleted user, / })).toBeOnTheScreen();
 });

@@ -1,17 +1,17 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, TOUCH_TARGET } from '../../constants/layout';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useStyles } from '../../hooks/useTheme';
 import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
 const MAX_BADGE_COUNT = 9;
-const NARROW_SCREEN_WIDTH = 360;
 
 export default function TabBarItem({ title, icon, badgeCount = 0, isSelected, onPress }) {
   const styles = useStyles(createStyles);
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isCompact = useIsCompactWindow();
   const color = isSelected ? 'link' : 'textSecondary';
   const badge = badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : String(badgeCount);
   return (
@@ -35,7 +35,7 @@ export default function TabBarItem({ title, icon, badgeCount = 0, isSelected, on
       <Text
         color={color}
         allowFontScaling={false}
-        style={[styles.title, isNarrow && styles.narrowTitle]}
+        style={[styles.title, isCompact && styles.compactTitle]}
       >
         {title}
       </Text>
@@ -54,7 +54,7 @@ const createStyles = (palette) =>
       paddingTop: 4,
     },
     title: { fontSize: 11, lineHeight: 14, fontWeight: '600', letterSpacing: -0.1 },
-    narrowTitle: { fontSize: 10, letterSpacing: -0.2 },
+    compactTitle: { fontSize: 10, letterSpacing: -0.2 },
     badge: {
       position: 'absolute',
       top: -6,

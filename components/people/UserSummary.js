@@ -22,7 +22,12 @@ export default function UserSummary({ user, detail, avatarSize }) {
         >
           {getDisplayName(user)}
         </Text>
-        <Text variant="metadata" color="textSecondary" numberOfLines={2} style={styles.handle}>
+        <Text
+          variant="metadata"
+          color="textSecondary"
+          numberOfLines={detail ? 2 : 1}
+          style={styles.handle}
+        >
           {secondLine}
         </Text>
       </View>

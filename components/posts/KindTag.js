@@ -1,17 +1,16 @@
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { POST_KIND_LABELS } from '../../constants/postKinds';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import Icon from '../Icon';
 import Tag from '../Tag';
 
-// In a narrower window the title would break the author's handle beside it.
-const TITLE_MIN_WINDOW_WIDTH = 360;
-
+/** Only an icon in a compact window, where the title would break the author's handle beside it. */
 export default function KindTag({ kind }) {
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useIsCompactWindow();
   const { tag } = POST_KIND_LABELS[kind];
   if (!tag) return null;
-  if (width / fontScale >= TITLE_MIN_WINDOW_WIDTH) return <Tag {...tag} />;
+  if (!isCompact) return <Tag {...tag} />;
   return (
     <View accessible role="img" aria-label={tag.title}>
       <Icon name={tag.icon} size={22} color="link" />

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING, TOUCH_TARGET } from '../../constants/layout';
 import { useEntity } from '../../hooks/useEntities';
+import { useIsCompactWindow } from '../../hooks/useIsCompactWindow';
 import { useRuntime } from '../../hooks/useRuntime';
 import { useThank } from '../../hooks/useToggles';
 import { playLightHaptic } from '../../utils/haptics';
@@ -15,9 +16,11 @@ import Touchable from '../Touchable';
 export default function ThankButton({ targetType, targetId }) {
   const { isThanked, thankCount, isDisabled, toggle } = useThank(targetType, targetId);
   const isOwn = useRuntime().userId === useEntity(`${targetType}s`, targetId).authorId;
+  const isCompact = useIsCompactWindow();
   const verb = isThanked ? 'Thanked' : 'Thank';
   const countLabel = formatQuantity(thankCount, 'thank');
-  const title = thankCount > 0 ? `${verb} · ${formatCount(thankCount)}` : verb;
+  const actionTitle = thankCount > 0 ? `${verb} · ${formatCount(thankCount)}` : verb;
+  const fullTitle = isOwn ? countLabel : actionTitle;
   const heart = <ToggleIcon name="heart" isOn={isThanked} subjectId={targetId} size={18} />;
 
   function handlePress() {
@@ -44,7 +47,7 @@ export default function ThankButton({ targetType, targetId }) {
   }
   return (
     <Chip
-      title={isOwn ? countLabel : title}
+      title={isCompact ? formatCount(thankCount) : fullTitle}
       style={isOwn && styles.legible}
       label={`${verb}, ${countLabel}`}
       leading={heart}
