@@ -1,7 +1,6 @@
 import { launchBrowser } from '../../dev/browser/launchBrowser';
-import { fillIn, openPreview, press, signInByEmail } from '../../dev/browser/previewPage';
-import { EMULATOR_PROFILES } from '../../dev/emulators/profiles';
-import { createUniqueWord } from '../support/members';
+import { fillIn, press } from '../../dev/browser/previewPage';
+import { signUpInPreview } from '../support/previewMembers';
 import { waitForDocument } from '../support/serverDocuments';
 
 const NOTE = 'A town where everyone is whispering.';
@@ -13,17 +12,6 @@ beforeAll(async () => {
 });
 
 afterAll(() => browser.close());
-
-async function joinAs(displayName) {
-  const handle = createUniqueWord();
-  const { page, consoleErrors } = await openPreview(browser, process.env.PREVIEW_URL);
-  await signInByEmail(page, EMULATOR_PROFILES.test, `${handle}@example.org`);
-  await fillIn(page, 'Name', displayName);
-  await fillIn(page, 'Handle', handle);
-  await press(page, 'Enter Foyer');
-  await page.getByText('Follow people to fill your feed').waitFor();
-  return { page, consoleErrors, handle };
-}
 
 async function postNewBook(page) {
   await press(page, 'Explore', 'tab');
@@ -37,12 +25,12 @@ async function postNewBook(page) {
 }
 
 test("a new member signs in, follows someone and reads that member's post", async () => {
-  const author = await joinAs('Inês Duarte');
+  const author = await signUpInPreview(browser, 'Inês Duarte');
   await postNewBook(author.page);
   const { userId } = await waitForDocument(`handles/@${author.handle}`);
   await waitForDocument(`users/${userId}`, (user) => user.searchTerms);
 
-  const { page, consoleErrors } = await joinAs('Marta Silva');
+  const { page, consoleErrors } = await signUpInPreview(browser, 'Marta Silva');
   await press(page, 'Find people');
   await fillIn(page, 'Search', author.handle);
   await press(page, 'Follow Inês Duarte');

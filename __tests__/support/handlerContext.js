@@ -4,6 +4,7 @@ import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 
+import { clearProject } from './clearProject';
 import { expectQueriesToBeIndexed } from './indexUsage';
 
 function createClock() {
@@ -14,19 +15,6 @@ function createClock() {
       time += durationMs;
     },
   };
-}
-
-function clearProject(projectId) {
-  const projectPath = `emulator/v1/projects/${projectId}`;
-  const urls = [
-    `http://${process.env.FIRESTORE_EMULATOR_HOST}/${projectPath}/databases/(default)/documents`,
-    `http://${process.env.FIREBASE_AUTH_EMULATOR_HOST}/${projectPath}/accounts`,
-  ];
-  const options = {
-    method: 'DELETE',
-    headers: { authorization: 'Bearer owner', connection: 'close' },
-  };
-  return Promise.all(urls.map((url) => fetch(url, options)));
 }
 
 /**
