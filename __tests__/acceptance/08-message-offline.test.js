@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 
-import { setFollowed } from '../../services/follows';
 import {
   launchAppBehindProxy,
   MESSAGES_BANNER,
@@ -8,13 +7,14 @@ import {
 } from '../support/app/connection';
 import { press } from '../support/app/gestures';
 import { launchAppAs } from '../support/app/phone';
+import { addSettledFollow } from '../support/exchange';
 import { addPost, createMember } from '../support/members';
 import { fetchThread } from '../support/messages';
 
 test('an item sent offline is pending, is sent on reconnect, and reaches B as a card', async () => {
   const [ana, ben] = await Promise.all([createMember('Ana'), createMember('Ben')]);
   await addPost(ben);
-  await setFollowed(ana, ben.userId, true);
+  await addSettledFollow(ana, ben);
   const { phone, setConnected } = await launchAppBehindProxy(ana);
   await waitForCachedTexts(phone, ana, ['Solaris', 'followees']);
   await setConnected(false);

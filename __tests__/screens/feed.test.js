@@ -1,8 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
-import { setFollowed } from '../../services/follows';
 import { press, scrollToEnd } from '../support/app/gestures';
 import { launchAppAs } from '../support/app/phone';
+import { addSettledFollow } from '../support/exchange';
 import { addItem, addPost, createMember } from '../support/members';
 import { waitForDocument } from '../support/serverDocuments';
 
@@ -12,8 +12,7 @@ let author;
 async function launchFeedWithPosts(notes) {
   const itemId = await addItem(author);
   for (const note of notes) await addPost(author, { itemId, note });
-  await setFollowed(reader, author.userId, true);
-  await waitForDocument(`accounts/${reader.userId}`, (account) => account.timelineUpdatedAt);
+  await addSettledFollow(reader, author);
   await launchAppAs(reader);
   await screen.findByText(notes.at(-1));
 }

@@ -2,7 +2,6 @@ import { screen } from '@testing-library/react-native';
 
 import Toast from '../../components/overlays/Toast';
 import { deleteAccount } from '../../services/profiles';
-import { setFollowed } from '../../services/follows';
 import { fetchPostPage } from '../../services/posts';
 import { setSaved } from '../../services/saves';
 import {
@@ -13,6 +12,7 @@ import {
 } from '../support/app/connection';
 import { fillIn, press } from '../support/app/gestures';
 import { closeApp, launchApp } from '../support/app/phone';
+import { addSettledFollow } from '../support/exchange';
 import { addItem, addPost, createMember } from '../support/members';
 import { addMessage, fetchThreadTexts } from '../support/messages';
 import { waitUntil } from '../support/waitUntil';
@@ -27,7 +27,7 @@ beforeEach(async () => {
     addPost(ben, { note: NOTE }),
     addMessage(ben, ana, { text: 'Are you coming?' }),
   ]);
-  await setFollowed(ana, ben.userId, true);
+  await addSettledFollow(ana, ben);
   ({ phone, proxy, setConnected } = await launchAppBehindProxy(ana));
   await waitForCachedTexts(phone, ana, [NOTE, 'thread/']);
 });

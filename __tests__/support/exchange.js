@@ -26,12 +26,17 @@ export async function addFeedPost(follower, author, fields) {
   return postId;
 }
 
+/** Follows, and waits for the trigger, whose writes would otherwise reload the feed mid-test. */
+export async function addSettledFollow(follower, followee) {
+  await setFollowed(follower, followee.userId, true);
+  await waitForDocument(`accounts/${follower.userId}`, (account) => account.timelineUpdatedAt);
+  await waitForDocument(`users/${follower.userId}`, (user) => user.followingCount > 0);
+}
+
 /** Creates Ana, who follows Ben, and one post by Ben that has reached her feed. */
 export async function createFollowedPost(fields) {
   const [ana, ben] = await Promise.all([createMember('Ana'), createMember('Ben')]);
-  await setFollowed(ana, ben.userId, true);
-  // A later stamp would reload the feed in the middle of a test.
-  await waitForDocument(`accounts/${ana.userId}`, (account) => account.timelineUpdatedAt);
+  await addSettledFollow(ana, ben);
   return { ana, ben, postId: await addFeedPost(ana, ben, fields) };
 }
 
